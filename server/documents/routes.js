@@ -1,0 +1,103 @@
+import {
+  DOCUMENT_TYPES,
+  documentListSchema,
+  documentSchema,
+} from '../../domain/schemas/document.js';
+import { requireRow, requireSite } from '../http/access.js';
+import { describeRoutes } from '../http/describeRoutes.js';
+import { invalidField, notFound } from '../http/errors.js';
+import { isoTime } from '../http/isoTime.js';
+import { validate } from '../http/validation.js';
+import { attachFile, removeFile } from './files.js';
+import { acceptUploads, receiveUpload, sendFile } from './transfer.js';
+
+const route = describeRoutes('Documents');
+
+const present = ({ id, siteId, category, title, mime, size, createdAt }) => ({
+  id,
+  siteId,
+  category,
+  title,
+  fileUrl: `/documents/${id}/file`,
+  mime,
+  size,
+  uploadedAt: isoTime(createdAt),
+});
+
+export async function documentRoutes(app, context) {
+  const { db, bus } = context;
+  await acceptUploads(app);
+
+  /** The document with its file's columns. An account's document is for that account alone. */
+  async function requireDocument({ user, params }, role) {
+    const document = await requireRow(db, 'documents', params.id);
+    if (document.siteId) await requireSite(db, user.id, document.siteId, role, 'document');
+    else if (document.userId !== user.id) throw notFound('document');
+    return { ...(await requireRow(db, 'files', document.id)), ...document };
+  }
+
+  async function addDocument(user, fields, file) {
+    const { siteId: given, ...details } = validate(documentSchema, fields);
+    const siteId = given || null;
+    if (!file) throw invalidField('file', 'Choose a file');
+    const document = { ...details, id: file.id, siteId, userId: siteId ? null : user.id };
+    await db.transaction().execute(async (trx) => {
+      if (siteId) await requireSite(trx, user.id, siteId, 'operator');
+      await trx.insertInto('documents').values(document).execute();
+      await attachFile(trx, file);
+    });
+    return { ...file, ...document };
+  }
+
+  function announce({ siteId }) {
+    if (siteId) bus.siteChanged(siteId, 'documents');
+  }
+
+  app.get(
+    '/documents',
+    route('user', "A site's documents, or without siteId the account's own; newest first", {
+      querystring: documentListSchema,
+    }),
+    async ({ user, query: { siteId } }) => {
+      if (siteId) await requireSite(db, user.id, siteId, 'viewer');
+      const documents = await db
+        .selectFrom('documents')
+        .innerJoin('files', 'files.id', 'documents.id')
+        .selectAll('documents')
+        .select(['mime', 'size', 'createdAt'])
+        .where((eb) => eb.and(siteId ? { siteId } : { userId: user.id }))
+        .orderBy('createdAt', 'desc')
+        .execute();
+      return documents.map(present);
+    },
+  );
+
+  app.post(
+    '/documents',
+    route('user', 'Upload a multipart form with file, title, category and, for a site, siteId'),
+    async (request, reply) => {
+      const document = await receiveUpload(context, request, DOCUMENT_TYPES, (fields, file) =>
+        addDocument(request.user, fields, file),
+      );
+      announce(document);
+      return reply.status(201).send(present(document));
+    },
+  );
+
+  app.get('/documents/:id', route('user', 'One document'), async (request) =>
+    present(await requireDocument(request, 'viewer')),
+  );
+
+  app.get('/documents/:id/file', route('user', 'Download a document'), async (request, reply) => {
+    const document = await requireDocument(request, 'viewer');
+    return sendFile(reply, db, document, document.title);
+  });
+
+  app.delete('/documents/:id', route('user', 'Delete a document'), async (request, reply) => {
+    const document = await requireDocument(request, 'operator');
+    await db.deleteFrom('documents').where('id', '=', document.id).execute();
+    announce(document);
+    await removeFile(db, document.id);
+    return reply.status(204).send();
+  });
+}

@@ -1,0 +1,85 @@
+import { siteSchema } from '../../domain/schemas/site.js';
+import { MINUTE_MS } from '../../domain/timing.js';
+import { lockUser } from '../accounts/users.js';
+import { unreadAndOpenCounts } from '../alerts/alerts.js';
+import { describeRoutes } from '../http/describeRoutes.js';
+import { hashSecret, newSecret } from '../secrets.js';
+import { createSite } from './createSite.js';
+import { memberRoutes } from './memberRoutes.js';
+import { abandonSites, removeAbandonedSites } from './removal.js';
+import { listSites, presentSite, requireRoomForSite } from './sites.js';
+
+const route = describeRoutes('Sites');
+
+export async function siteRoutes(app, context) {
+  const { db, clock, bus, jobs, ingest } = context;
+  await app.register(memberRoutes, context);
+  jobs.every(10 * MINUTE_MS, 'Finishing deletions', () => removeAbandonedSites(context));
+
+  async function present(site, user) {
+    const alerts = await unreadAndOpenCounts(db, user.id, site.id);
+    return presentSite(site, ingest.presence(site.id), alerts.get(site.id));
+  }
+
+  async function change(site, changes) {
+    await db.updateTable('sites').set(changes).where('id', '=', site.id).execute();
+    await ingest.refresh(site.id);
+    bus.siteChanged(site.id, 'site');
+  }
+
+  app.get('/sites', route('user', 'All sites of the account'), async ({ user }) => {
+    const [sites, alerts] = await Promise.all([
+      listSites(db, user.id),
+      unreadAndOpenCounts(db, user.id),
+    ]);
+    return sites.map((site) => presentSite(site, ingest.presence(site.id), alerts.get(site.id)));
+  });
+
+  app.post(
+    '/sites',
+    route('user', 'Add a site; its gateway key is shown only here', { body: siteSchema }),
+    async ({ user, body }, reply) => {
+      const { site, gatewayKey } = await db.transaction().execute(async (trx) => {
+        await lockUser(trx, user.id);
+        await requireRoomForSite(trx, user.id);
+        return createSite(trx, user.id, body, clock.now());
+      });
+      bus.publish('memberships-changed', { userId: user.id });
+      return reply.status(201).send({ ...presentSite(site, ingest.presence(site.id)), gatewayKey });
+    },
+  );
+
+  app.get('/sites/:id', route('viewer', 'One site'), ({ site, user }) => present(site, user));
+
+  app.patch(
+    '/sites/:id',
+    route('owner', "Change a site's details", { body: siteSchema.partial() }),
+    async ({ site, user, body }) => {
+      if (Object.keys(body).length > 0) await change(site, body);
+      return present({ ...site, ...body }, user);
+    },
+  );
+
+  app.post(
+    '/sites/:id/key',
+    route('owner', 'Replace the gateway key; the old one stops working at once'),
+    async ({ site }) => {
+      const gatewayKey = newSecret('gateway');
+      await change(site, { gatewayKeyHash: hashSecret(gatewayKey) });
+      return { gatewayKey };
+    },
+  );
+
+  app.delete(
+    '/sites/:id',
+    route('owner', 'Delete a site with its members, history and documents'),
+    async ({ site }, reply) => {
+      const userIds = await db
+        .transaction()
+        .execute((trx) => abandonSites(trx, [site.id], clock.now()));
+      for (const userId of userIds) bus.publish('memberships-changed', { userId });
+      await removeAbandonedSites(context);
+      return reply.status(204).send();
+    },
+  );
+}
