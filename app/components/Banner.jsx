@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, layout, radius, space, tones } from '../theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const ICONS = {
+  neutral: 'information-outline',
+  accent: 'information-outline',
+  critical: 'alert-octagon',
+  warning: 'alert',
+  good: 'check-circle',
+};
+
+/**
+ * A notice with an optional second line. Either `onPress` makes all of it a link, or
+ * `action={{ label, onPress }}` adds a button. Nothing shows without a `message`.
+ */
+export function Banner({
+  message,
+  detail,
+  tone = 'neutral',
+  icon,
+  action,
+  onPress,
+  style,
+  ...props
+}) {
+  if (!message) return null;
+  const { color, wash } = tones[tone];
+  const Frame = onPress ? Touchable : View;
+  const behaviour = onPress ? { onPress } : { role: tone === 'critical' ? 'alert' : 'status' };
+  return (
+    <Frame
+      {...behaviour}
+      {...props}
+      style={[styles.banner, { backgroundColor: wash, borderColor: `${color}66` }, style]}
+    >
+      <Icon name={icon ?? ICONS[tone]} color={color} />
+      <View style={styles.words}>
+        <Text variant="strong">{message}</Text>
+        {detail ? <Text variant="caption">{detail}</Text> : null}
+      </View>
+      {action ? <Button compact variant="quiet" {...action} style={styles.action} /> : null}
+      {onPress ? <Icon name="chevron-right" color={colors.text} /> : null}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: layout.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+  },
+  words: { flex: 1, paddingVertical: 10 },
+  action: { maxWidth: '45%', marginRight: -space.sm },
+});

@@ -1,0 +1,48 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@solar-monitor/domain/timing.js';
+import moment from 'moment-timezone';
+
+import { countText, DASH } from './formatNumber';
+
+// Past this age a bare clock time could pass for a recent one.
+const DATED_AFTER_MS = 6 * HOUR_MS;
+
+// Times are ISO strings or milliseconds. With no time zone, the device's own is used.
+const local = (time, timezone) => (timezone ? moment.tz(time, timezone) : moment(time));
+
+const formatted = (time, timezone, pattern) =>
+  time == null ? DASH : local(time, timezone).format(pattern);
+
+/** "06:12". */
+export const clockText = (time, timezone) => formatted(time, timezone, 'HH:mm');
+
+/** "5 Jan 2027". */
+export const dateText = (time, timezone) => formatted(time, timezone, 'D MMM YYYY');
+
+/** "06:12" when recent, otherwise "5 Jan, 06:12", with the year if it is not this one. */
+export function whenText(time, timezone, now = Date.now()) {
+  if (time == null) return DASH;
+  const then = local(time, timezone);
+  const today = local(now, timezone);
+  if (then.isSame(today, 'day') && today.diff(then) < DATED_AFTER_MS) return then.format('HH:mm');
+  return then.format(then.isSame(today, 'year') ? 'D MMM, HH:mm' : 'D MMM YYYY, HH:mm');
+}
+
+/** "40 s", "48 min", "6 h 15 min", "3 days 4 h". */
+export function durationText(ms) {
+  if (!Number.isFinite(ms)) return DASH;
+  const span = Math.max(0, ms);
+  if (span < MINUTE_MS) return `${Math.floor(span / SECOND_MS)} s`;
+  const days = Math.floor(span / DAY_MS);
+  const hours = Math.floor((span % DAY_MS) / HOUR_MS);
+  const minutes = Math.floor((span % HOUR_MS) / MINUTE_MS);
+  return [
+    days && countText(days, 'day'),
+    hours && `${hours} h`,
+    !days && minutes && `${minutes} min`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** "2 s ago", from an age in milliseconds. */
+export const agoText = (ageMs) => (Number.isFinite(ageMs) ? `${durationText(ageMs)} ago` : DASH);
