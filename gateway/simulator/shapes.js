@@ -48,7 +48,7 @@ export const SHAPES = {
   hybrid: {
     devices: [inverter(10), pack(1, 20, 10), METER, generator(8)],
     pvKwp: 11,
-    peakLoadKw: 2.6,
+    peakLoadKw: 1.7,
     applianceKw: 3,
     loadHours: WORK_HOURS,
     strategy: { enabled: false, startSocPct: 30, stopSocPct: 80, ratedKw: 8, maxOutputPct: 80 },

@@ -1,0 +1,65 @@
+import { appendFileSync } from 'node:fs';
+import { openSpool } from './uplink/spool.js';
+import { spoolFileFor, strandedSpools } from './uplink/spoolFolder.js';
+import { startUplink } from './uplink/uplink.js';
+
+const SILENT = { info() {}, warn() {} };
+
+function setAside(reports, file, log) {
+  const lines = reports.map(({ ts, points, reason }) => {
+    const report = { reason, ts: ts === null ? null : new Date(ts), points: JSON.parse(points) };
+    return `${JSON.stringify(report)}\n`;
+  });
+  if (file) appendFileSync(file, lines.join(''), { flush: true });
+  const kept = file ? ` A copy is in ${file}.` : '';
+  log.warn(`${reports.length} report(s) not accepted; the first: ${reports[0].reason}.${kept}`);
+}
+
+/**
+ * Runs a source until `stop()`. `finished` rejects if the gateway cannot go on, as with a refused
+ * key. With neither `spoolFolder` nor `spoolFile`, the spool is in memory and ends with the process.
+ *
+ * A source has `commands`, `carryOut(command)` and `start({uplink, log, applied, fail})`, which
+ * returns a function that stops it. `applied` lists the commands carried out in earlier runs.
+ */
+export function startGateway(source, { spoolFolder, spoolFile, log = SILENT, ...options }) {
+  const file = spoolFile ?? (spoolFolder && spoolFileFor(spoolFolder, options.server, options.key));
+  const spool = openSpool(file ?? ':memory:');
+  if (spool.waiting > 0) log.info(`${spool.waiting} report(s) wait in ${file}.`);
+  for (const other of file ? strandedSpools(file) : []) {
+    log.warn(
+      `${other.waiting} report(s) for another server or key wait in ${other.file}. ` +
+        'If they belong to this site, run once with --spool and that file.',
+    );
+  }
+
+  const { commands, carryOut } = source;
+  const uplink = startUplink({ ...options, spool, commands, carryOut, log });
+  uplink.on('rejected', (reports) => setAside(reports, file && `${file}.rejected.jsonl`, log));
+
+  let stop;
+  let fail;
+  const ended = new Promise((resolve, reject) => ([stop, fail] = [resolve, reject]));
+  uplink.on('failed', fail);
+  const applied = spool.results().filter(({ error }) => error === null);
+  const stopSource = source.start({ uplink, log, applied, fail });
+  const finished = ended.finally(async () => {
+    uplink.stop();
+    await stopSource();
+    spool.close();
+  });
+  // A caller that only ever calls `stop` need not handle a failure.
+  const settled = finished.catch(() => {});
+
+  return {
+    uplink,
+    finished,
+    get waiting() {
+      return spool.waiting;
+    },
+    async stop() {
+      stop();
+      await settled;
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import { EARLIEST_TS, LIVE_WINDOW_MS, SECOND_MS } from '../../domain/timing.js';
+
+const TOLERANCE_MS = 2 * SECOND_MS;
+
+/**
+ * Dates reports without trusting the wall clock. A report is spooled with the machine's uptime and
+ * an epoch, which holds the time of boot. An epoch starts from the wall clock, and is settled when
+ * the server tells its time, which corrects all its reports at once. Nothing is sent before that,
+ * and a settled epoch never changes, so a report that is sent twice has the same time twice.
+ */
+export function createTimekeeper(spool, clock) {
+  const bootedAtByWall = () => clock.now() - clock.uptime();
+  let epoch = null;
+
+  function begin(bootedAt, settled) {
+    epoch = { id: spool.addEpoch({ bootId: clock.bootId, bootedAt, settled }), bootedAt, settled };
+  }
+
+  // An earlier boot never met the server. Its clock was either as wrong as this one, or right.
+  function earlierBootedAt({ bootedAt, firstUptime, lastUptime }, wallErrorMs) {
+    const latestEnd = epoch.bootedAt + LIVE_WINDOW_MS;
+    const fits = (start) => start + firstUptime >= EARLIEST_TS && start + lastUptime <= latestEnd;
+    const candidates = clock.now() < EARLIEST_TS ? [] : [bootedAt - wallErrorMs];
+    return [...candidates, bootedAt].find(fits) ?? null;
+  }
+
+  return {
+    /** The server's time, once `settle` has run. */
+    now: () => epoch.bootedAt + clock.uptime(),
+
+    stamp() {
+      // The wall clock was set, most likely by NTP. Keep that in case this boot ends unsettled.
+      if (epoch && !epoch.settled && Math.abs(bootedAtByWall() - epoch.bootedAt) > TOLERANCE_MS) {
+        epoch.bootedAt = bootedAtByWall();
+        spool.reviseBoot(clock.bootId, epoch.bootedAt);
+      }
+      if (!epoch) begin(bootedAtByWall(), false);
+      return { epoch: epoch.id, uptime: clock.uptime() };
+    },
+
+    /** Takes the time in a welcome, and gives how far ahead of it the wall clock is. */
+    settle(serverTime, roundTripMs) {
+      const measured = Math.round(serverTime + roundTripMs / 2) - clock.uptime();
+      const agrees = (bootedAt) => Math.abs(bootedAt - measured) <= TOLERANCE_MS + roundTripMs / 2;
+      const byWall = bootedAtByWall();
+      if (!epoch?.settled || !agrees(epoch.bootedAt)) begin(measured, true);
+
+      const wallErrorMs = agrees(byWall) ? 0 : byWall - measured;
+      for (const unsettled of spool.unsettledEpochs()) {
+        const thisBoot = unsettled.bootId === clock.bootId;
+        spool.settleEpoch(
+          unsettled.id,
+          thisBoot ? epoch.bootedAt : earlierBootedAt(unsettled, wallErrorMs),
+        );
+      }
+      return wallErrorMs;
+    },
+  };
+}
