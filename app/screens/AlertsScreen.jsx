@@ -1,0 +1,123 @@
+import { mayActAs } from '@solar-monitor/domain/roles.js';
+import { useCallback, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { AlertItem } from '../components/alerts/AlertItem';
+import { Banner } from '../components/Banner';
+import { Button } from '../components/Button';
+import { pageStyle, PullToRefresh, Screen } from '../components/Screen';
+import { Segmented } from '../components/Segmented';
+import { EmptyState, Loaded, LoadingState } from '../components/States';
+import { useAlertList } from '../hooks/useAlertList';
+import { useIsLive } from '../hooks/useFreshness';
+import { useSite } from '../hooks/useSite';
+import { space } from '../theme';
+
+const FILTERS = [
+  { value: 'active', label: 'Active' },
+  { value: 'all', label: 'All' },
+];
+
+const idOf = ({ id }) => id;
+
+/** An empty list is good news only while readings arrive to be judged. */
+function NoAlerts({ siteId, filter }) {
+  const live = useIsLive(siteId);
+  const title = filter === 'active' ? 'No active alerts' : 'No alerts yet';
+  return live ? (
+    <EmptyState
+      icon="shield-check-outline"
+      tone="good"
+      title={title}
+      message="Each reading is checked against this site’s thresholds as it arrives."
+    />
+  ) : (
+    <EmptyState
+      icon="shield-off-outline"
+      tone="neutral"
+      title={title}
+      message="No live readings are arriving, so this may not be the whole picture."
+    />
+  );
+}
+
+function NextPage({ list }) {
+  if (!list.hasNextPage) return null;
+  if (list.isFetching || !list.error) return <LoadingState label="Loading older alerts" />;
+  return (
+    <Banner
+      message="Older alerts could not be loaded"
+      detail={list.error.message}
+      action={{ label: 'Retry', onPress: list.fetchNextPage }}
+    />
+  );
+}
+
+export function AlertsScreen({ route, navigation }) {
+  const { siteId } = route.params;
+  const site = useSite(siteId);
+  const [filter, setFilter] = useState('active');
+  const list = useAlertList(siteId, filter);
+  const mayAcknowledge = mayActAs('operator', site);
+  const openAlert = useCallback(
+    ({ id }) => navigation.navigate('Alert', { siteId, alertId: id }),
+    [navigation, siteId],
+  );
+
+  function loadOlder() {
+    if (list.hasNextPage && !list.isFetchNextPageError)
+      list.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return (
+    <Screen scroll={false}>
+      <View style={[pageStyle(), styles.toolbar]}>
+        <Segmented
+          label="Show alerts"
+          options={FILTERS}
+          value={filter}
+          onChange={setFilter}
+          style={styles.filter}
+        />
+        <Button
+          compact
+          variant="secondary"
+          icon="tune-variant"
+          label="Thresholds"
+          onPress={() => navigation.navigate('Thresholds', { siteId })}
+        />
+      </View>
+      <Loaded resource={list}>
+        {(alerts) => (
+          <FlatList
+            key={filter}
+            testID="alert-list"
+            data={alerts}
+            keyExtractor={idOf}
+            renderItem={({ item }) => (
+              <AlertItem
+                alert={item}
+                timezone={site.timezone}
+                mayAcknowledge={mayAcknowledge}
+                onOpen={openAlert}
+              />
+            )}
+            windowSize={9}
+            onEndReached={loadOlder}
+            onEndReachedThreshold={4}
+            ListEmptyComponent={<NoAlerts siteId={siteId} filter={filter} />}
+            ListFooterComponent={<NextPage list={list} />}
+            refreshControl={<PullToRefresh onRefresh={list.refetch} />}
+            contentContainerStyle={[pageStyle(), styles.list]}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md, paddingBottom: space.md },
+  filter: { flexGrow: 1 },
+  list: { flexGrow: 1, paddingBottom: space.md },
+});
