@@ -1,0 +1,66 @@
+import { SCALE } from '../../domain/readings.js';
+
+const [HELD, SUM, MIN, MAX, WIDTH] = [0, 1, 2, 3, 4];
+
+/** Gathers one quantity into equal spans of time: its extremes, and its integral over time. */
+export class Buckets {
+  constructor(from, bucketMs, count) {
+    this.from = from;
+    this.bucketMs = bucketMs;
+    this.count = count;
+    this.cells = new Float64Array(count * WIDTH);
+    for (let at = 0; at < this.cells.length; at += WIDTH) {
+      this.cells[at + MIN] = Infinity;
+      this.cells[at + MAX] = -Infinity;
+    }
+  }
+
+  /** Counts a value read at `ts` that lasts until `until`. Parts outside the buckets are dropped. */
+  add(ts, until, value) {
+    const { cells, bucketMs } = this;
+    const end = until - this.from;
+    let start = ts - this.from;
+    if (start < 0) {
+      if (end <= 0) return;
+      start = 0;
+    }
+    for (let bucket = Math.floor(start / bucketMs); bucket < this.count; bucket++) {
+      const stop = Math.min(end, (bucket + 1) * bucketMs);
+      const at = bucket * WIDTH;
+      cells[at + HELD] += stop - start;
+      cells[at + SUM] += (stop - start) * value;
+      if (value < cells[at + MIN]) cells[at + MIN] = value;
+      if (value > cells[at + MAX]) cells[at + MAX] = value;
+      if (stop === end) return;
+      start = stop;
+    }
+  }
+
+  heldMs(bucket) {
+    return this.cells[bucket * WIDTH + HELD];
+  }
+
+  sum(bucket) {
+    return this.cells[bucket * WIDTH + SUM];
+  }
+
+  min(bucket) {
+    return this.cells[bucket * WIDTH + MIN];
+  }
+
+  max(bucket) {
+    return this.cells[bucket * WIDTH + MAX];
+  }
+}
+
+/**
+ * The `{ min, mean, max }` of SOC or temperature in thousandths, or nulls. A reading that a gap
+ * follows has no duration, but it may be the dip that raised an alert, so it still shows.
+ */
+export function levelOf(heldMs, sum, min, max) {
+  if (min > max) return { min: null, mean: null, max: null };
+  const mean = heldMs > 0 ? sum / heldMs : (min + max) / 2;
+  return { min: fromThousandths(min), mean: fromThousandths(mean), max: fromThousandths(max) };
+}
+
+export const fromThousandths = (value) => Math.round(value) / SCALE;

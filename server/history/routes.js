@@ -1,0 +1,115 @@
+import { timeToGo } from '../../domain/timeToGo.js';
+import { LIVE_WINDOW_MS } from '../../domain/timing.js';
+import { listRules } from '../alerts/rules.js';
+import { listDevices } from '../devices/devices.js';
+import { HttpError, notFound } from '../http/errors.js';
+import { isoTime } from '../http/isoTime.js';
+import { sortRecords } from './blocks.js';
+import { readChart } from './charts.js';
+import { readCurve } from './curve.js';
+import { DamagedHistoryError } from './envelope.js';
+import { devicesWatchedBy, previewRule } from './preview.js';
+import { readReports } from './reports.js';
+import {
+  chartQuery,
+  chartRange,
+  curveQuery,
+  previewBody,
+  reportQuery,
+  reportRange,
+  timeRange,
+} from './requests.js';
+import { readChargeTrend } from './trend.js';
+import { startRecutting, startRetention } from './upkeep.js';
+
+const forViewers = (summary, schema) => ({
+  config: { access: 'viewer' },
+  schema: { summary, tags: ['History'], ...schema },
+});
+
+// A retired device may be asked for by its id, since its alerts stay in the list.
+function curveDevices({ deviceId, ...rule }, site) {
+  if (!deviceId) return devicesWatchedBy(rule, site);
+  const named = site.devices.filter(({ id }) => id === deviceId);
+  if (named.length === 0) throw notFound('device');
+  return named;
+}
+
+export async function historyRoutes(app, context) {
+  const { db, clock, log, ingest } = context;
+  const recutLater = startRecutting(context);
+  startRetention(context);
+
+  /** Calls `read` with a history source: the site with its devices, and its unsealed tail. */
+  async function withHistory(siteRow, read) {
+    // The tail comes first: a record that is sealed meanwhile is then seen twice, and not missed.
+    const tail = sortRecords(await ingest.unsealed(siteRow.id));
+    const site = { ...siteRow, devices: await listDevices(db, siteRow.id) };
+    try {
+      return await read({ db, site, tail, onMisfits: (days) => recutLater(site, days) });
+    } catch (error) {
+      if (!(error instanceof DamagedHistoryError)) throw error;
+      log.error(`Site ${site.id}: ${error.message}`);
+      throw new HttpError(500, error.message);
+    }
+  }
+
+  app.get(
+    '/sites/:id/telemetry',
+    forViewers("Chart a site's power, charge and temperature", { querystring: chartQuery }),
+    async ({ site, query }) => {
+      const range = chartRange(query, site.timezone, clock.now());
+      return withHistory(site, (source) => readChart(source, range));
+    },
+  );
+
+  app.get(
+    '/sites/:id/reports',
+    forViewers('List energy reports by day, month or year', { querystring: reportQuery }),
+    async ({ site, query }) => {
+      const now = clock.now();
+      const range = reportRange(query, site.timezone, now);
+      return withHistory(site, (source) => readReports(source, { ...range, now }));
+    },
+  );
+
+  app.post(
+    '/sites/:id/rules/preview',
+    forViewers('Show when a rule would have alerted', { body: previewBody }),
+    async ({ site, body }) => {
+      const { from, to } = timeRange(body, site.timezone, clock.now());
+      // Live alerts also judge readings from a clock that runs a little fast.
+      const last = body.to ? to : to + LIVE_WINDOW_MS;
+      const preview = await withHistory(site, (source) =>
+        previewRule(source, body, from, last + 1),
+      );
+      return { ...preview, from: isoTime(from), to: isoTime(to) };
+    },
+  );
+
+  app.get(
+    '/sites/:id/readings',
+    forViewers('Chart the readings that a rule watches', { querystring: curveQuery }),
+    async ({ site, query }) => {
+      const range = timeRange(query, site.timezone, clock.now());
+      return withHistory(site, (source) =>
+        readCurve(source, curveDevices(query, source.site), { ...query, ...range }),
+      );
+    },
+  );
+
+  app.get(
+    '/sites/:id/time-to-go',
+    forViewers('Estimate the time until the battery is full or low'),
+    async ({ site }) => {
+      const { online, latest } = ingest.presence(site.id);
+      if (!online || latest?.socPct == null || latest.partialFields.includes('socPct')) {
+        return { timeToGo: null };
+      }
+      const until = Date.parse(latest.ts);
+      const samples = await withHistory(site, (source) => readChargeTrend(source, until));
+      const rules = await listRules(db, site.id);
+      return { timeToGo: timeToGo({ samples, batteryKw: latest.batteryKw, rules }) };
+    },
+  );
+}
