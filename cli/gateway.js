@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { InvalidArgumentError, Option } from 'commander';
 import { SCENARIOS, SHAPES } from '../gateway/simulator/shapes.js';
@@ -16,13 +17,17 @@ function positiveNumber(text) {
   throw new InvalidArgumentError('It must be a number above 0.');
 }
 
-function uplinkOptions({ server, spool }) {
+function gatewayKey() {
   const key = process.env.GATEWAY_KEY?.trim();
   if (!key || !/^[!-~]+$/.test(key)) {
     throw new Error('Set GATEWAY_KEY to the key that the app showed when the site was added.');
   }
+  return key;
+}
+
+function uplinkOptions({ server, spool }) {
   const spoolFolder = path.resolve(process.env.DATA_DIR || 'data', 'gateway');
-  return { server, key, spoolFolder, spoolFile: spool, log };
+  return { server, key: gatewayKey(), spoolFolder, spoolFile: spool, log };
 }
 
 async function runUntilSignal(gateway) {
@@ -35,6 +40,60 @@ async function simulate(options) {
   const { startSimulator } = await import('../gateway/simulate.js');
   const { createSimulatedSite } = await import('../gateway/simulator/site.js');
   await runUntilSignal(startSimulator({ ...uplink, site: createSimulatedSite(options) }));
+}
+
+async function victron({ broker, portalId, username, ca, insecure, ...options }) {
+  const uplink = uplinkOptions(options);
+  const password = process.env.MQTT_PASSWORD || undefined;
+  const connectOptions = {
+    ...(password && { username, password }),
+    ...(ca && { ca: readFileSync(ca) }),
+    rejectUnauthorized: !insecure,
+  };
+  const { startVictron } = await import('../gateway/victron.js');
+  await runUntilSignal(startVictron({ ...uplink, broker, portalId, connectOptions }));
+}
+
+async function replayFile(file, { server, live, speed, ...format }) {
+  const key = gatewayKey();
+  if (speed && !live)
+    throw new Error('--speed needs --live. Backlog is sent as fast as it can be.');
+  const { openRecording } = await import('../gateway/replay/recording.js');
+  const { replay } = await import('../gateway/replay.js');
+  const { MultiBar } = await import('cli-progress');
+
+  const recording = await openRecording(file, format);
+  const { rowCount, ignoredColumns } = recording;
+  if (ignoredColumns.length > 0) log.warn(`Ignoring the column(s) ${ignoredColumns.join(', ')}.`);
+  const bars = new MultiBar({
+    format: '{bar} {percentage}% | {value} of {total} rows',
+    noTTYOutput: true,
+    notTTYSchedule: 5000,
+    clearOnComplete: true,
+  });
+  const bar = bars.create(rowCount, 0);
+  // On a terminal, a line written past the bar would be drawn over.
+  const warn = (text) => {
+    if (!process.stderr.isTTY) return log.warn(text);
+    bars.log(`${text}\n`);
+    bars.update();
+  };
+  const { problems, outOfOrder } = await replay(recording, {
+    server,
+    key,
+    live,
+    speed,
+    log: { info() {}, warn },
+    onProblem: (line, cause) => warn(`${file} line ${line}: ${cause}.`),
+    onProgress: (rows) => bar.update(rows),
+  }).finally(() => bars.stop());
+
+  log.info(`The server acknowledged ${rowCount - problems} of ${rowCount} rows.`);
+  if (outOfOrder > 0) {
+    const fate = live ? 'were left out' : 'are stored as history, but raise no alerts';
+    log.warn(`${outOfOrder} row(s) are older than one above them, and ${fate}. Sort oldest first.`);
+  }
+  if (problems > 0) throw new Error(`${problems} row(s) were not stored. Their lines are above.`);
 }
 
 export function addGatewayCommands(program) {
@@ -66,4 +125,23 @@ export function addGatewayCommands(program) {
     .option('--seed <number>', 'chooses the weather and the demand', positiveNumber, 1)
     .addOption(spoolOption())
     .action(simulate);
+
+  source('replay <file>', 'send a CSV recording; exits 0 once every row is acknowledged')
+    .option('--live', 'play it as if it were happening now, not as history')
+    .option('--speed <times>', 'with --live, how many times as fast (default: 1)', positiveNumber)
+    .option('--timezone <zone>', 'for times with no UTC offset, such as Europe/London')
+    .addOption(
+      new Option('--date-order <order>', 'for dates like 01/02/2025').choices(['dmy', 'mdy']),
+    )
+    .addOption(new Option('--decimal <mark>', 'for numbers like 1,234').choices(['.', ',']))
+    .action(replayFile);
+
+  source('victron', 'read a Victron GX device; its password, if any, comes from MQTT_PASSWORD')
+    .requiredOption('--broker <url>', 'such as mqtt://venus.local', urlOf('mqtt', 'mqtts'))
+    .option('--portal-id <id>', "the device's VRM portal id (default: the first one found)")
+    .option('--username <name>', 'sent with the password', 'solar-monitor')
+    .option('--ca <file>', "the certificate to trust for mqtts, such as the GX device's own")
+    .option('--insecure', 'with mqtts, encrypt but accept any certificate')
+    .addOption(spoolOption())
+    .action(victron);
 }

@@ -21,6 +21,7 @@ function setAside(reports, file, log) {
  *
  * A source has `commands`, `carryOut(command)` and `start({uplink, log, applied, fail})`, which
  * returns a function that stops it. `applied` lists the commands carried out in earlier runs.
+ * It may have `onRejected(reports)`; otherwise those are logged and copied to a file.
  */
 export function startGateway(source, { spoolFolder, spoolFile, log = SILENT, ...options }) {
   const file = spoolFile ?? (spoolFolder && spoolFileFor(spoolFolder, options.server, options.key));
@@ -35,7 +36,8 @@ export function startGateway(source, { spoolFolder, spoolFile, log = SILENT, ...
 
   const { commands, carryOut } = source;
   const uplink = startUplink({ ...options, spool, commands, carryOut, log });
-  uplink.on('rejected', (reports) => setAside(reports, file && `${file}.rejected.jsonl`, log));
+  const keepRejected = (reports) => setAside(reports, file && `${file}.rejected.jsonl`, log);
+  uplink.on('rejected', source.onRejected ?? keepRejected);
 
   let stop;
   let fail;

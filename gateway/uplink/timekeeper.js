@@ -11,6 +11,7 @@ const TOLERANCE_MS = 2 * SECOND_MS;
 export function createTimekeeper(spool, clock) {
   const bootedAtByWall = () => clock.now() - clock.uptime();
   let epoch = null;
+  let lastStamp = 0;
 
   function begin(bootedAt, settled) {
     epoch = { id: spool.addEpoch({ bootId: clock.bootId, bootedAt, settled }), bootedAt, settled };
@@ -35,7 +36,9 @@ export function createTimekeeper(spool, clock) {
         spool.reviseBoot(clock.bootId, epoch.bootedAt);
       }
       if (!epoch) begin(bootedAtByWall(), false);
-      return { epoch: epoch.id, uptime: clock.uptime() };
+      // Uptime moves in coarse steps, and the server ignores a second report with the same time.
+      lastStamp = Math.max(clock.uptime(), lastStamp + 1);
+      return { epoch: epoch.id, uptime: lastStamp };
     },
 
     /** Takes the time in a welcome, and gives how far ahead of it the wall clock is. */

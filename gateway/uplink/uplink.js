@@ -93,7 +93,6 @@ export function startUplink({ server, key, spool, commands, carryOut, log, ...op
       connection.markHealthy();
     } else if (message.type === 'error') {
       if (message.seq != null) outbox.refuse(message);
-      else if (hellosSentAt.length > 0) connection.drop(`it refused: ${message.error.message}`);
       else log.warn(`The server refused a message: ${message.error.message}`);
     }
     sendWaiting();
