@@ -5,7 +5,7 @@ export const MAX_DISPLAY_NAME = 40;
 export const UNIT_CHOICES = ['kW', 'W'];
 
 export const emailField = requiredText('E-mail', 254)
-  .lowercase()
+  .transform((address) => (typeof address === 'string' ? address.toLowerCase() : address))
   .email('Enter an e-mail address, such as name@example.com');
 
 export const profileSchema = object({

@@ -28,8 +28,7 @@ const timezoneField = textField('Time zone', 64)
   );
 
 const currencyField = textField('Currency', 64)
-  .uppercase()
-  .transform((code) => (code === '' ? null : code))
+  .transform((code) => (typeof code === 'string' ? code.toUpperCase() || null : code))
   .matches(/^[A-Z]{3}$/, 'Currency must be a three-letter code, such as EUR');
 
 export const siteSchema = object({

@@ -8,7 +8,7 @@ body {
   margin: 0;
   padding: 12vh 20px 24px;
   background: #211d1d;
-  color: #c9c0b8;
+  color: #bdb8b8;
   font:
     1rem/1.5 Manrope,
     system-ui,
@@ -31,7 +31,7 @@ h1,
 strong,
 label,
 input {
-  color: #f8f5f2;
+  color: #f8f8f8;
 }
 
 .product {
@@ -57,14 +57,14 @@ button {
 
 input {
   padding: 8px 16px;
-  border: 1px solid #857b75;
+  border: 1px solid #7d7676;
   background: #1b1b1b;
   font-size: 1.5rem;
   letter-spacing: 0.3em;
 }
 
 input[aria-invalid] {
-  border-color: #ff8f85;
+  border-color: #ff8080;
 }
 
 button {
@@ -86,7 +86,7 @@ button:active {
 
 #problem {
   margin: 0;
-  color: #ff8f85;
+  color: #ff8080;
 }
 
 .note {

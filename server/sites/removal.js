@@ -1,6 +1,9 @@
 import { inBatches } from '../db/batches.js';
 import { removeUnusedFiles } from '../documents/files.js';
 
+// Each removal waits for a group commit, so a fleet would take minutes one site at a time.
+const REMOVALS_AT_ONCE = 25;
+
 /**
  * The first step of deleting sites: at the commit, no one can reach them any more. Gives the ids
  * of their former members. `removeAbandonedSites` does the rest, now or after a restart.
@@ -25,6 +28,8 @@ export async function removeAbandonedSites({ db, clock, ingest }) {
     .select('id')
     .where('abandonedAt', 'is not', null)
     .execute();
-  for (const { id } of sites) await ingest.removeSite(id);
+  for (const batch of inBatches(sites, REMOVALS_AT_ONCE)) {
+    await Promise.all(batch.map(({ id }) => ingest.removeSite(id)));
+  }
   await removeUnusedFiles(db, clock.now());
 }
