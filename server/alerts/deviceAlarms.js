@@ -1,0 +1,27 @@
+/** Brings a device's alarm alerts in line with the whole set that it now reports. */
+export function judgeAlarms(site, device, alarms, moment) {
+  if (moment.ts <= device.alarmsTs) return;
+  device.alarmsTs = moment.ts;
+  if (alarms.length === 0 && site.alerts.size === 0) return;
+
+  const prefix = `alarm:${device.id}:`;
+  const current = new Set();
+  for (const alarm of alarms) {
+    const code = String(alarm.code);
+    const cause = prefix + code;
+    const severity = alarm.severity ?? 'warning';
+    const summary = `${device.name}: ${alarm.message || code}`;
+    const open = site.alerts.get(cause);
+    current.add(cause);
+    if (!open) {
+      site.alerts.raise({ cause, deviceId: device.id, code, summary, severity }, moment);
+    } else if (severity === 'critical' && open.severity !== severity) {
+      site.alerts.save(Object.assign(open, { severity, summary }), 'updated');
+    }
+  }
+  for (const alert of site.alerts.list()) {
+    if (alert.cause.startsWith(prefix) && !current.has(alert.cause)) {
+      site.alerts.clear(alert, moment.ts);
+    }
+  }
+}

@@ -1,0 +1,78 @@
+import { FIELDS, SCALE } from '../../domain/readings.js';
+import { Sensor } from '../alerts/Sensor.js';
+import { fieldsOfMask, MASK_BITS } from './records.js';
+
+/** One device of a site that this server judges: its row, and its newest live point. */
+export class Device {
+  lastLiveAt = null;
+  latestTs = 0;
+  latestMask = 0;
+  latestValues = FIELDS.map(() => 0);
+  alarmsTs = 0;
+
+  /** Which report last named this device, to catch one that names it twice. */
+  namedAt = 0;
+
+  constructor({ stopState, ...row }) {
+    this.row = row;
+    this.id = row.id;
+    this.slot = row.slot;
+    this.stopState = stopState;
+    this.reports = fieldsOfMask(row.fieldMask);
+    this.sensors = { socPct: new Sensor(this, 'socPct'), tempC: new Sensor(this, 'tempC') };
+  }
+
+  get name() {
+    return this.row.name;
+  }
+
+  get kind() {
+    return this.row.kind;
+  }
+
+  get capacityKwh() {
+    return this.row.capacityKwh;
+  }
+
+  get retiredAt() {
+    return this.row.retiredAt;
+  }
+
+  /** Keeps the point that starts at `words[at]` as the newest live one. */
+  showPoint(words, at, ts, now) {
+    const mask = words[at++] & MASK_BITS;
+    for (let index = 0; index < FIELDS.length; index++) {
+      if (mask & (1 << index)) this.latestValues[index] = words[at++];
+    }
+    this.latestMask = mask;
+    this.latestTs = ts;
+    this.lastLiveAt = now;
+  }
+
+  /** The known values of the newest live point, by field. */
+  knownValues() {
+    const values = {};
+    FIELDS.forEach((field, index) => {
+      if (this.latestMask & (1 << index)) values[field] = this.latestValues[index] / SCALE;
+    });
+    return values;
+  }
+
+  rewindTo(ts) {
+    this.latestTs = Math.min(this.latestTs, ts);
+    this.alarmsTs = Math.min(this.alarmsTs, ts);
+    for (const sensor of Object.values(this.sensors)) sensor.rewindTo(ts);
+  }
+
+  snapshot() {
+    const { lastLiveAt, latestTs, latestMask, latestValues, alarmsTs } = this;
+    const reporting = Object.values(this.sensors).filter((sensor) => sensor.previous !== null);
+    const sensors = Object.fromEntries(reporting.map((one) => [one.metric, one.snapshot()]));
+    return { lastLiveAt, latestTs, latestMask, latestValues, alarmsTs, sensors };
+  }
+
+  restore({ sensors, ...state }) {
+    Object.assign(this, state);
+    for (const metric in sensors) Object.assign(this.sensors[metric], sensors[metric]);
+  }
+}

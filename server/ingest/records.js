@@ -1,0 +1,74 @@
+import { FIELDS, SCALE } from '../../domain/readings.js';
+import { EARLIEST_TS } from '../../domain/timing.js';
+
+/*
+ * A record is one cleaned report as 32-bit words:
+ *
+ *   length in words, seconds since EARLIEST_TS, milliseconds | LIVE_FLAG,
+ *   then for each device: slot << SLOT_SHIFT | field mask, and one word per set bit of the mask.
+ *
+ * Bit n of a mask stands for FIELDS[n]. Values are thousandths; unknown ones are left out.
+ */
+export const HEADER_WORDS = 3;
+export const SLOT_SHIFT = 16;
+export const MASK_BITS = (1 << SLOT_SHIFT) - 1;
+const LIVE_FLAG = 1 << 10;
+
+export const fieldsOfMask = (mask) => FIELDS.filter((_, index) => mask & (1 << index));
+
+export const recordTs = (words, at) =>
+  EARLIEST_TS + words[at + 1] * 1000 + (words[at + 2] & (LIVE_FLAG - 1));
+
+export const isLiveRecord = (words, at) => (words[at + 2] & LIVE_FLAG) !== 0;
+
+export function writeHeader(words, at, length, ts, live) {
+  words[at] = length;
+  words[at + 1] = Math.floor((ts - EARLIEST_TS) / 1000);
+  words[at + 2] = (ts % 1000) | (live ? LIVE_FLAG : 0);
+}
+
+/** The record at `at` as `[{ slot, values }]`, where `values` has each known field by name. */
+export function readPoints(words, at) {
+  const points = [];
+  for (let next = at + HEADER_WORDS; next < at + words[at];) {
+    const head = words[next++];
+    const values = {};
+    for (let index = 0; index < FIELDS.length; index++) {
+      if (head & (1 << index)) values[FIELDS[index]] = words[next++] / SCALE;
+    }
+    points.push({ slot: head >>> SLOT_SHIFT, values });
+  }
+  return points;
+}
+
+/** A growing run of words. */
+export class WordBuffer {
+  words = new Int32Array(0);
+  length = 0;
+
+  /** Makes room for `count` more words, and returns the array to write them to. */
+  reserve(count) {
+    if (this.length + count > this.words.length) {
+      const grown = new Int32Array(Math.max(this.words.length * 2, this.length + count));
+      grown.set(this.words);
+      this.words = grown;
+    }
+    return this.words;
+  }
+
+  append(source, from, count) {
+    const words = this.reserve(count);
+    for (let index = 0; index < count; index++) words[this.length + index] = source[from + index];
+    this.length += count;
+  }
+
+  /** Forgets the first `count` words, and the memory that they took. */
+  drop(count) {
+    this.words = this.words.slice(count, this.length);
+    this.length -= count;
+  }
+
+  view() {
+    return this.words.subarray(0, this.length);
+  }
+}
