@@ -1,0 +1,36 @@
+import { Screen } from '../components/Screen';
+import { EmptyState, Loaded } from '../components/States';
+import { useSite, useSites } from '../hooks/useSite';
+
+function MissingSite({ navigation }) {
+  return (
+    <Screen title="Site">
+      <Loaded resource={useSites()}>
+        {() => (
+          <EmptyState
+            icon="map-marker-off-outline"
+            tone="neutral"
+            title="This site is not available"
+            message="It was deleted, or you are no longer one of its members."
+            action={{ label: 'Show my sites', onPress: () => navigation.popTo('Sites') }}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function SiteGate({ siteId, navigation, children }) {
+  return useSite(siteId) ? children : <MissingSite navigation={navigation} />;
+}
+
+/** A screen layout that shows a site's screen only while that site is known. */
+export function siteGate({ route, navigation, children }) {
+  const siteId = route.params?.siteId;
+  if (!siteId) return children;
+  return (
+    <SiteGate siteId={siteId} navigation={navigation}>
+      {children}
+    </SiteGate>
+  );
+}

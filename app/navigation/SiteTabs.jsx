@@ -1,0 +1,49 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { SiteHeader } from '../components/sites/SiteHeader';
+import { useOpenAlerts } from '../hooks/useOpenAlerts';
+import { AlertsScreen } from '../screens/AlertsScreen';
+import { ChartsScreen } from '../screens/ChartsScreen';
+import { OverviewScreen } from '../screens/OverviewScreen';
+import { ReportsScreen } from '../screens/ReportsScreen';
+import { FloatingTabBar } from './FloatingTabBar';
+
+const Tabs = createBottomTabNavigator();
+
+const TABS = [
+  { name: 'Overview', component: OverviewScreen, icon: 'transit-connection-variant' },
+  { name: 'Charts', component: ChartsScreen, icon: 'chart-line' },
+  { name: 'Reports', component: ReportsScreen, icon: 'file-chart-outline' },
+  { name: 'Alerts', component: AlertsScreen, icon: 'bell-outline' },
+];
+
+export function SiteTabs({ route, navigation }) {
+  const { siteId } = route.params;
+  const unread = useOpenAlerts(siteId).filter(({ state }) => state === 'active').length;
+  return (
+    <SafeAreaView style={styles.site}>
+      <SiteHeader
+        siteId={siteId}
+        onBack={() => navigation.popTo('Sites')}
+        onSettings={() => navigation.navigate('SiteSettings', { siteId })}
+      />
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(bar) => <FloatingTabBar {...bar} />}
+      >
+        {TABS.map(({ name, component, icon }) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            component={component}
+            initialParams={{ siteId }}
+            options={{ icon, unread: name === 'Alerts' ? unread : 0 }}
+          />
+        ))}
+      </Tabs.Navigator>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({ site: { flex: 1 } });

@@ -1,0 +1,38 @@
+import { createEmitter } from '../helpers/store';
+
+const taps = createEmitter();
+const showing = new Set();
+
+// Browsers offer notifications only over HTTPS and on localhost.
+const isSupported = () => window.isSecureContext && 'Notification' in window;
+
+/** PushChannel in a browser. See pushChannel.js for what each call promises. */
+export const pushChannel = {
+  async register() {
+    if (isSupported()) await Notification.requestPermission();
+    return pushChannel.permissionState();
+  },
+
+  async permissionState() {
+    if (!isSupported()) return 'unsupported';
+    return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
+  },
+
+  onAlert: taps.subscribe,
+
+  async show({ id, title, body, severity, target }) {
+    const requireInteraction = severity === 'critical';
+    const notification = new Notification(title, { body, tag: id, requireInteraction });
+    showing.add(notification);
+    notification.onclose = () => showing.delete(notification);
+    notification.onclick = () => {
+      window.focus();
+      notification.close();
+      taps.emit(target);
+    };
+  },
+
+  async dismissAll() {
+    showing.forEach((notification) => notification.close());
+  },
+};
