@@ -1,0 +1,51 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { typography } from '../../theme';
+import { Text } from '../Text';
+import { timeTicks } from './timeTicks';
+
+/** Axis labels grow with the user's text size only this far, or they would crowd out the plot. */
+export const MAX_LABEL_SCALE = 1.3;
+
+const TIME_LABEL_WIDTH = 48;
+const LABEL_GAP = 6;
+
+// Labels are Text and not SVG text, which would lose the app's typeface in a shared image.
+const Label = ({ style, children }) => (
+  <Text
+    variant="tiny"
+    numberOfLines={1}
+    maxFontSizeMultiplier={MAX_LABEL_SCALE}
+    style={[styles.label, style]}
+  >
+    {children}
+  </Text>
+);
+
+export function ValueAxis({ x, y, ticks, quantity, labelScale }) {
+  const width = x.range()[0] - LABEL_GAP;
+  const halfLine = (typography.tiny.lineHeight * labelScale) / 2;
+  return ticks.map((tick) => (
+    <Label key={tick} style={[styles.value, { width, top: y(tick) - halfLine }]}>
+      {quantity.tick(tick)}
+    </Label>
+  ));
+}
+
+export const TimeAxis = memo(function TimeAxis({ x, top, timezone, labelScale }) {
+  const [from, to] = x.domain();
+  const [left, right] = x.range();
+  const width = TIME_LABEL_WIDTH * labelScale;
+  return timeTicks({ from, to, timezone, count: (right - left) / width }).map(({ ts, label }) => (
+    <Label key={ts} style={[styles.time, { width, top: top + LABEL_GAP, left: x(ts) - width / 2 }]}>
+      {label}
+    </Label>
+  ));
+});
+
+const styles = StyleSheet.create({
+  label: { position: 'absolute', fontVariant: ['tabular-nums'] },
+  value: { left: 0, textAlign: 'right' },
+  time: { textAlign: 'center' },
+});

@@ -1,0 +1,59 @@
+import { MAX_RANGE_DAYS } from '@solar-monitor/domain/chartRange.js';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { checkCustomDates, EARLIEST_DATE } from '../../helpers/chartDates';
+import { dateText } from '../../helpers/formatTime';
+import { space } from '../../theme';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { DateTimeField } from '../DateTimeField';
+
+/** Picks a first and a last day. Nothing is fetched for a half-typed date, only on Show. */
+export function CustomRange({ dates, today, onChange }) {
+  const [draft, setDraft] = useState(dates);
+  const [verdict, setVerdict] = useState({});
+
+  function show() {
+    const checked = checkCustomDates(draft, today);
+    setVerdict(checked);
+    if (!checked.dates) return;
+    setDraft(checked.dates);
+    onChange(checked.dates);
+  }
+
+  const field = (name) => ({
+    value: draft[name],
+    error: verdict.errors?.[name],
+    min: EARLIEST_DATE,
+    max: today,
+    style: styles.field,
+    onChange(date) {
+      setDraft({ ...draft, [name]: date });
+      setVerdict({});
+    },
+  });
+
+  return (
+    <Card>
+      <View style={styles.fields}>
+        <DateTimeField label="From" {...field('from')} />
+        <DateTimeField label="To" {...field('to')} />
+      </View>
+      {verdict.capped && (
+        <Banner
+          tone="warning"
+          message={`A range can be at most ${MAX_RANGE_DAYS} days`}
+          detail={`It now starts on ${dateText(verdict.dates.from)}.`}
+        />
+      )}
+      <Button compact label="Show" onPress={show} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  field: { flexGrow: 1, flexBasis: 150 },
+});
