@@ -22,29 +22,36 @@ export async function loadNeighbours(db, additions) {
   };
 }
 
+/** A decoder that reports a damaged row to `onDamage` and gives `fallback()` in its place. */
+const tolerant = (decode, fallback, onDamage) => (row) => {
+  try {
+    return decode(row);
+  } catch (error) {
+    if (!(error instanceof DamagedHistoryError)) throw error;
+    onDamage(error, row);
+    return fallback();
+  }
+};
+
+const openTimeline = (rows, onDamage) =>
+  new Timeline(
+    rows,
+    tolerant(decodeBlock, () => EMPTY_BLOCK, onDamage),
+  );
+
 /**
  * Lays sorted records over what is stored, in memory. Gives the timeline, and the rollups that
  * changed by the start of their day. A damaged row counts as empty once `onDamage` returns.
  */
 export function applyRecords({ site, records }, neighbours, onDamage) {
-  const decodeOr = (decode, row, fallback) => {
-    try {
-      return decode(row);
-    } catch (error) {
-      if (!(error instanceof DamagedHistoryError)) throw error;
-      onDamage(error);
-      return fallback();
-    }
-  };
-  const timeline = new Timeline(neighbours.blocks.get(site.no), (row) =>
-    decodeOr(decodeBlock, row, () => EMPTY_BLOCK),
-  );
+  const timeline = openTimeline(neighbours.blocks.get(site.no), onDamage);
   const storedDays = new Map(neighbours.rollups.get(site.no).map((row) => [row.startAt, row]));
+  const decodeDay = tolerant(decodeBuckets, emptyRollup, onDamage);
   const rollups = new Map();
   const rollupOf = (dayStart) => {
     if (!rollups.has(dayStart)) {
       const row = storedDays.get(dayStart);
-      rollups.set(dayStart, row ? decodeOr(decodeBuckets, row, emptyRollup) : emptyRollup());
+      rollups.set(dayStart, row ? decodeDay(row) : emptyRollup());
     }
     return rollups.get(dayStart);
   };
@@ -56,11 +63,28 @@ export function applyRecords({ site, records }, neighbours, onDamage) {
   return { timeline, rollups };
 }
 
+const rollupRow = (site, startAt, rollup) => ({
+  siteNo: site.no,
+  startAt,
+  summary: encodeSummary(rollup, startAt, site.timezone),
+  buckets: encodeBuckets(rollup),
+});
+
+async function rebuildRollup(trx, site, dayStart, onDamage) {
+  const day = { from: dayStart, to: dayStart + DAY_MS };
+  const hours = { siteNo: site.no, from: day.from - HOUR_MS, to: day.to + HOUR_MS };
+  const rows = (await loadRanges(trx, 'blocks', 'readings', [hours])).get(site.no);
+  const rollup = emptyRollup();
+  rollUp(openTimeline(rows, onDamage), planTotals(site.devices), day, () => rollup);
+  await upsert(trx, 'rollups', KEY, [rollupRow(site, dayStart, rollup)]);
+}
+
 /**
  * Moves records into blocks and rollups. Each batch is `{ site, records }`, at most one for a site.
  * Records may be late, unordered or already sealed. Only one server may seal a site at a time.
  *
- * Damage is logged and written over, since failing here would stop every site's ingest.
+ * Damage is logged and written over, or the site's journal would grow for ever. A damaged rollup
+ * is rebuilt from the blocks.
  */
 export async function sealRecords(trx, batches, log = console) {
   const additions = batches
@@ -69,16 +93,18 @@ export async function sealRecords(trx, batches, log = console) {
   const neighbours = await loadNeighbours(trx, additions);
   const blockRows = [];
   const rollupRows = [];
+  const rebuilds = [];
   for (const addition of additions) {
-    const { id, no: siteNo, timezone } = addition.site;
-    const logDamage = ({ message }) => log.error(`Site ${id}: ${message}. Sealing without them.`);
-    const { timeline, rollups } = applyRecords(addition, neighbours, logDamage);
-    for (const row of timeline.changedRows()) blockRows.push({ siteNo, ...row });
-    for (const [startAt, rollup] of rollups) {
-      const summary = encodeSummary(rollup, startAt, timezone);
-      rollupRows.push({ siteNo, startAt, summary, buckets: encodeBuckets(rollup) });
-    }
+    const { site } = addition;
+    const onDamage = (error, row) => {
+      log.error(`Site ${site.id}: ${error.message}. Sealing goes on without them.`);
+      if (row.buckets) rebuilds.push(() => rebuildRollup(trx, site, row.startAt, onDamage));
+    };
+    const { timeline, rollups } = applyRecords(addition, neighbours, onDamage);
+    for (const row of timeline.changedRows()) blockRows.push({ siteNo: site.no, ...row });
+    for (const [dayStart, rollup] of rollups) rollupRows.push(rollupRow(site, dayStart, rollup));
   }
   await upsert(trx, 'blocks', KEY, blockRows);
   await upsert(trx, 'rollups', KEY, rollupRows);
+  for (const rebuild of rebuilds) await rebuild();
 }
