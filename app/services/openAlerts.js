@@ -1,6 +1,6 @@
 import { api } from '../api/client';
 import { liveMessages } from './connection';
-import { queryClient } from './resources';
+import { queryClient, untilAnswered } from './resources';
 
 const PAGE_SIZE = 1000;
 
@@ -35,6 +35,7 @@ export const openAlertsQuery = {
   queryKey: ['/alerts'],
   queryFn: fetchOpenAlerts,
   staleTime: Infinity,
+  ...untilAnswered,
 };
 
 /** Shows newer versions of alerts at once, from live events or from an action's reply. */

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { DAY_MS, SECOND_MS } from '@solar-monitor/domain/timing.js';
 import { api } from '../api/client';
+import { connection } from './connection';
 
 /** Holds what was fetched. Every query's key starts with its path, which is how it is found. */
 export const queryClient = new QueryClient({
@@ -16,6 +17,13 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
+
+/** Options for a query that alerts depend on: a failure is retried for as long as the socket lives. */
+export const untilAnswered = {
+  refetchIntervalInBackground: true,
+  refetchInterval: ({ state }) =>
+    state.status === 'error' && connection.get().state === 'live' && 5 * SECOND_MS,
+};
 
 export const resourceQuery = (path, params) => ({
   queryKey: params ? [path, params] : [path],

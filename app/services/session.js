@@ -1,8 +1,13 @@
+import { AppState } from 'react-native';
 import { api, configureApi } from '../api/client';
+import { SIGNED_OUT_NOTIFICATION } from '../helpers/notificationText';
 import { createStore } from '../helpers/store';
+import { startAlertDelivery } from './alertDelivery';
 import { startConnection } from './connection';
 import { startLiveUpdates } from './liveUpdates';
+import { forgetNotifications } from './notifier';
 import { restoreOfflineCache, startOfflineCache, wipeOfflineCache } from './offlineCache';
+import { pushChannel } from './pushChannel';
 import { startReadings } from './readings';
 import { queryClient } from './resources';
 import { storedValue } from './storage';
@@ -15,15 +20,14 @@ export const session = createStore({ state: 'loading' });
 
 let stops = [];
 
-const expire = () => endSession('Your session has ended. Sign in again to keep getting alerts.');
-
 function run(credentials) {
-  configureApi({ ...credentials, onUnauthorized: expire });
+  configureApi({ ...credentials, onUnauthorized: expireSession });
   stops = [
     startReadings(),
     startLiveUpdates(),
     startOfflineCache(),
-    startConnection(credentials, expire),
+    startAlertDelivery(),
+    startConnection(credentials, expireSession),
   ];
   session.set({ state: 'signedIn', serverUrl: credentials.serverUrl });
 }
@@ -46,13 +50,20 @@ async function forgetSession() {
   stops.splice(0).forEach((stop) => stop());
   configureApi({});
   queryClient.clear();
-  await Promise.all([storedSession.remove(), wipeOfflineCache()]);
+  await Promise.all([storedSession.remove(), wipeOfflineCache(), forgetNotifications()]);
 }
 
 /** Returns to Sign-in and leaves nothing of the account on this device. Tells the server nothing. */
 export function endSession(notice) {
   session.set({ state: 'signedOut', notice });
   return forgetSession();
+}
+
+/** The server ended the session. Someone who is not looking must hear that alerts have stopped. */
+export async function expireSession() {
+  await endSession(SIGNED_OUT_NOTIFICATION.body);
+  if (AppState.currentState === 'active') return;
+  await pushChannel.show(SIGNED_OUT_NOTIFICATION).catch(() => {});
 }
 
 /** Works offline too. With `everywhere` it needs the server, and rejects if that fails. */

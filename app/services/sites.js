@@ -1,14 +1,22 @@
 import { api } from '../api/client';
+import { createStore } from '../helpers/store';
+import { connection } from './connection';
 import { restoreReadings } from './readings';
-import { queryClient } from './resources';
+import { queryClient, untilAnswered } from './resources';
+
+/** The value of `connection` under which the sites were last fetched. */
+export const sitesFetchedDuring = createStore(null);
 
 /** The user's sites. Their readings go to the reading stores, which know whether they are live. */
 export const sitesQuery = {
   queryKey: ['/sites'],
   staleTime: Infinity,
+  ...untilAnswered,
   async queryFn({ signal }) {
+    const during = connection.get();
     const { data } = await api.get('/sites', { signal });
     restoreReadings(data.flatMap(({ latest }) => latest ?? []));
+    sitesFetchedDuring.set(during);
     return data.map(({ latest, ...site }) => site);
   },
 };

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@solar-monitor/domain/timing.js';
 import { whenText } from '../../helpers/formatTime';
 import { useFreshness } from '../../hooks/useFreshness';
+import { useIsUpToDate } from '../../hooks/useIsUpToDate';
 import { useNow } from '../../hooks/useNow';
 import { useSite } from '../../hooks/useSite';
 import { useStore } from '../../hooks/useStore';
@@ -14,6 +15,7 @@ import { Banner } from '../Banner';
 export function ConnectionBanner({ siteId, style }) {
   const { state, heardAt } = useStore(connection);
   const { live, updatedAt } = useFreshness(siteId);
+  const upToDate = useIsUpToDate();
   const timezone = useSite(siteId)?.timezone;
   const now = useNow(MINUTE_MS);
   const lastUpdated = (time) => `Last updated ${whenText(time, timezone, now)}`;
@@ -31,7 +33,7 @@ export function ConnectionBanner({ siteId, style }) {
       />
     );
   }
-  if (state === 'connecting' || live || updatedAt === null) return null;
+  if (!upToDate || live || updatedAt === null) return null;
   return (
     <Banner
       tone="warning"

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { setStringAsync } from 'expo-clipboard';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useStore } from '../../hooks/useStore';
+import { session } from '../../services/session';
+import { colors, radius, space } from '../../theme';
+import { Button } from '../Button';
+import { Segmented } from '../Segmented';
+import { Text } from '../Text';
+
+const SOURCES = [
+  { value: 'victron --broker mqtt://venus.local', label: 'Victron GX' },
+  { value: 'simulate', label: 'Simulator' },
+];
+
+function Copyable({ name, text, copiedText, onCopied }) {
+  const copied = copiedText === text;
+  return (
+    <View style={styles.box}>
+      <Text selectable style={styles.code}>
+        {text}
+      </Text>
+      <Button
+        compact
+        variant="quiet"
+        icon={copied ? 'check' : 'content-copy'}
+        label={copied ? 'Copied' : `Copy ${name}`}
+        onPress={async () => (await setStringAsync(text)) && onCopied(text)}
+        style={styles.copy}
+      />
+    </View>
+  );
+}
+
+/** A new gateway key, and the command that connects a gateway with it. */
+export function GatewayKey({ gatewayKey, onCopied }) {
+  const serverUrl = useStore(session, (current) => current.serverUrl);
+  const [source, setSource] = useState(SOURCES[0].value);
+  const [copiedText, setCopiedText] = useState(null);
+  const copying = {
+    copiedText,
+    onCopied(text) {
+      setCopiedText(text);
+      onCopied?.();
+    },
+  };
+  return (
+    <View style={styles.parts}>
+      <Text variant="label" color={colors.muted}>
+        Gateway key
+      </Text>
+      <Copyable name="key" text={gatewayKey} {...copying} />
+      <Text variant="label" color={colors.muted} style={styles.nextPart}>
+        Run this on a computer at the site
+      </Text>
+      <Segmented label="Source of readings" options={SOURCES} value={source} onChange={setSource} />
+      <Copyable
+        name="command"
+        text={`GATEWAY_KEY=${gatewayKey} solar-monitor gateway ${source} --server ${serverUrl}`}
+        {...copying}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  parts: { gap: space.sm },
+  nextPart: { marginTop: space.sm },
+  box: { borderRadius: radius.md, backgroundColor: colors.well },
+  code: {
+    paddingHorizontal: space.md,
+    paddingTop: space.md,
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+    fontSize: 13,
+  },
+  copy: { alignSelf: 'flex-end' },
+});
