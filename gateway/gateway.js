@@ -3,6 +3,7 @@ import { openSpool } from './uplink/spool.js';
 import { spoolFileFor, strandedSpools } from './uplink/spoolFolder.js';
 import { startUplink } from './uplink/uplink.js';
 
+const NOTABLE_BACKLOG = 12;
 const SILENT = { info() {}, warn() {} };
 
 function setAside(reports, file, log) {
@@ -13,6 +14,15 @@ function setAside(reports, file, log) {
   if (file) appendFileSync(file, lines.join(''), { flush: true });
   const kept = file ? ` A copy is in ${file}.` : '';
   log.warn(`${reports.length} report(s) not accepted; the first: ${reports[0].reason}.${kept}`);
+}
+
+function logBacklogs(uplink, spool, log) {
+  let isSending = false;
+  uplink.on('progress', () => {
+    if (isSending ? spool.waiting > 0 : spool.waiting < NOTABLE_BACKLOG) return;
+    isSending = !isSending;
+    log.info(isSending ? `Sending a backlog of ${spool.waiting} reports.` : 'The backlog is sent.');
+  });
 }
 
 /**
@@ -26,7 +36,7 @@ function setAside(reports, file, log) {
 export function startGateway(source, { spoolFolder, spoolFile, log = SILENT, ...options }) {
   const file = spoolFile ?? (spoolFolder && spoolFileFor(spoolFolder, options.server, options.key));
   const spool = openSpool(file ?? ':memory:');
-  if (spool.waiting > 0) log.info(`${spool.waiting} report(s) wait in ${file}.`);
+  if (file) log.info(`Unsent reports wait in ${file}: ${spool.waiting} now.`);
   for (const other of file ? strandedSpools(file) : []) {
     log.warn(
       `${other.waiting} report(s) for another server or key wait in ${other.file}. ` +
@@ -38,6 +48,8 @@ export function startGateway(source, { spoolFolder, spoolFile, log = SILENT, ...
   const uplink = startUplink({ ...options, spool, commands, carryOut, log });
   const keepRejected = (reports) => setAside(reports, file && `${file}.rejected.jsonl`, log);
   uplink.on('rejected', source.onRejected ?? keepRejected);
+
+  logBacklogs(uplink, spool, log);
 
   let stop;
   let fail;

@@ -25,6 +25,7 @@ function watchGx({ broker, portalId: givenId, intervalMs, connectOptions }, { up
   let portalId = givenId;
   let heard = false;
   let awaitingAll = false;
+  let answered = false;
   let completedAt = 0;
   let lastNews;
 
@@ -35,7 +36,7 @@ function watchGx({ broker, portalId: givenId, intervalMs, connectOptions }, { up
 
   function forget() {
     services.clear();
-    heard = false;
+    [heard, answered] = [false, false];
   }
 
   /** Only changes are published, so after any break every value is asked for anew. */
@@ -53,13 +54,12 @@ function watchGx({ broker, portalId: givenId, intervalMs, connectOptions }, { up
     if (!portalId)
       return tell('warn', `No GX device has shown itself at ${host}. Try --portal-id.`);
     // A GX device sends a heartbeat every 3 s. Without it, the values in hand are only old ones.
-    if (!heard) {
+    if (!heard || !answered) {
       tell('warn', `GX device ${portalId} is silent. Nothing is sent until it answers.`);
       return askForAll();
     }
     const complete = services.seenBefore(Math.max(completedAt, performance.now() - intervalMs / 5));
     [heard, awaitingAll] = [false, false];
-    if (complete.length === 0) return;
     const { devices, points } = readEquipment(portalId, complete);
     tell('info', `Reading GX device ${portalId}: ${devices.length} device(s).`);
     uplink.setDevices(devices);
@@ -88,7 +88,10 @@ function watchGx({ broker, portalId: givenId, intervalMs, connectOptions }, { up
     if (id !== portalId || retain) return;
     heard = true;
     services.update(rest, String(payload));
-    if (rest[0] === 'full_publish_completed' && awaitingAll) {
+    const isLast = rest[0] === 'full_publish_completed';
+    // Changes alone would give half a device. The serial never changes, so it proves a full answer.
+    answered ||= isLast || rest.join('/') === 'system/0/Serial';
+    if (isLast && awaitingAll) {
       completedAt = performance.now();
       report();
       reports.refresh();

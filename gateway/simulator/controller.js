@@ -40,7 +40,10 @@ export function createController(devices, firstStrategy) {
   return {
     commands: Object.keys(handlers).filter((kind) => kind !== 'generator' || generator),
 
-    apply: ({ kind, payload }) => handlers[kind](payload),
+    apply({ kind, payload }) {
+      if (!Object.hasOwn(handlers, kind)) throw new Error(`This site does not take "${kind}".`);
+      handlers[kind](payload);
+    },
 
     resetStoppedDevices(stepMs) {
       for (const device of devices) {

@@ -1,4 +1,5 @@
 import Database from 'better-sqlite3';
+import { MAX_DEVICES_PER_SITE } from '../../domain/limits.js';
 
 const CACHE_KB = 2000;
 const RESULTS_KEPT = 20;
@@ -97,9 +98,10 @@ export function openSpool(file) {
     /** The present devices, and those that have gone but still have reports waiting. */
     devices: () =>
       sql(`select description from devices
-           where goneAfter is null or goneAfter >= (select min(id) from reports) order by rowid`)
+           where goneAfter is null or goneAfter >= (select min(id) from reports)
+           order by goneAfter is not null, rowid limit ?`)
         .pluck()
-        .all()
+        .all(MAX_DEVICES_PER_SITE)
         .map((description) => JSON.parse(description)),
 
     /** Keeps the latest answers, and always the newest success of each kind. */

@@ -11,18 +11,21 @@ const TOLERANCE_MS = 2 * SECOND_MS;
 export function createTimekeeper(spool, clock) {
   const bootedAtByWall = () => clock.now() - clock.uptime();
   let epoch = null;
-  let lastStamp = 0;
+  let lastStamp = -Infinity;
 
   function begin(bootedAt, settled) {
     epoch = { id: spool.addEpoch({ bootId: clock.bootId, bootedAt, settled }), bootedAt, settled };
   }
 
-  // An earlier boot never met the server. Its clock was either as wrong as this one, or right.
+  // An earlier boot never met the server. Its clock stands if that is possible, since a clock
+  // with no battery is often wrong only just after a boot. Otherwise it was as wrong as this one.
   function earlierBootedAt({ bootedAt, firstUptime, lastUptime }, wallErrorMs) {
     const latestEnd = epoch.bootedAt + LIVE_WINDOW_MS;
     const fits = (start) => start + firstUptime >= EARLIEST_TS && start + lastUptime <= latestEnd;
-    const candidates = clock.now() < EARLIEST_TS ? [] : [bootedAt - wallErrorMs];
-    return [...candidates, bootedAt].find(fits) ?? null;
+    if (fits(bootedAt)) return bootedAt;
+    // A clock that starts from nothing at each boot says nothing about how long the power was off.
+    const keptRunning = bootedAtByWall() > bootedAt + lastUptime;
+    return keptRunning && fits(bootedAt - wallErrorMs) ? bootedAt - wallErrorMs : null;
   }
 
   return {
@@ -46,9 +49,9 @@ export function createTimekeeper(spool, clock) {
       const measured = Math.round(serverTime + roundTripMs / 2) - clock.uptime();
       const agrees = (bootedAt) => Math.abs(bootedAt - measured) <= TOLERANCE_MS + roundTripMs / 2;
       const byWall = bootedAtByWall();
-      if (!epoch?.settled || !agrees(epoch.bootedAt)) begin(measured, true);
-
       const wallErrorMs = agrees(byWall) ? 0 : byWall - measured;
+      if (!epoch?.settled || !agrees(epoch.bootedAt)) begin(byWall - wallErrorMs, true);
+
       for (const unsettled of spool.unsettledEpochs()) {
         const thisBoot = unsettled.bootId === clock.bootId;
         spool.settleEpoch(

@@ -12,7 +12,7 @@ const ANSWER_WITHIN_MS = MINUTE_MS;
 
 /**
  * The one way from any source to the server. `carryOut(command)` throws the reason for a refusal.
- * Events: 'welcome' (message), 'lost' (reason), 'progress' (the spool shrank), 'rejected'
+ * Events: 'welcome' (message), 'lost' (reason), 'progress' (while connected), 'rejected'
  * ([{id, ts, points, reason}]) and 'failed' (error), after which the uplink has stopped.
  */
 export function startUplink({ server, key, spool, commands, carryOut, log, ...options }) {
@@ -51,7 +51,7 @@ export function startUplink({ server, key, spool, commands, carryOut, log, ...op
     // Reports may name a device that only the unanswered hello introduces.
     if (hellosSentAt.length === 0) outbox?.fill();
     if (outbox?.busy || hellosSentAt.length > 0) expectAnswer();
-    events.emit('progress');
+    if (outbox) events.emit('progress');
   }
 
   function onWelcome(welcome) {
