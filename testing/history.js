@@ -4,6 +4,7 @@ import { inBatches } from '../server/db/batches.js';
 import { isoTime } from '../server/http/isoTime.js';
 import { startTestServer } from './server.js';
 import { postReports } from './sockets.js';
+import { waitFor } from './waitFor.js';
 
 /** A report of the test battery and inverter. The battery takes the fields that are its own. */
 export const reportAt = (ts, { pvKw, loadKw, gridKw, genKw, ...battery }) => ({
@@ -35,8 +36,10 @@ export async function addHistorySite(server, owner, fields) {
         await postReports(server, site, batch, devices);
       }
     },
-    /** A clean stop seals every tail. */
-    seal: () => server.restart(),
+    async seal() {
+      await server.skip(6 * MINUTE_MS);
+      await waitFor(async () => (await server.context.ingest.unsealed(site.id)).length === 0);
+    },
     chart: async (query) => (await owner.get(route('telemetry', query))).points,
     reports: (from, to = from, period = 'day') => owner.get(route('reports', { period, from, to })),
     readings: (query) => owner.get(route('readings', query)),

@@ -113,7 +113,7 @@ test('damage under a sound checksum gives that error or bounded data, and nothin
     fc.uint8Array({ maxLength: 40 }).map((bytes) => wrap(bytes)),
   );
   const property = fc.property(stored, (bytes) => {
-    const row = { startAt, readings: bytes, buckets: bytes, summary: bytes };
+    const row = { startAt, readings: bytes, buckets: bytes, summary: bytes.toString('base64') };
     for (const decode of [decodeBlock, decodeBuckets, decodeSummary]) {
       try {
         const decoded = decode(row);

@@ -41,16 +41,16 @@ function writeVarint(at, value) {
 function commonDivisor(count) {
   let divisor = 0;
   for (let index = 1; index <= count && divisor !== 1; index++) {
-    let other = Math.abs(deltas[index]);
-    if (other === 0 || other === divisor) continue;
-    while (divisor !== 0) {
-      const remainder = other % divisor;
-      other = divisor;
-      divisor = remainder;
+    const delta = deltas[index];
+    if (delta === 0 || (divisor !== 0 && ((delta % divisor) | 0) === 0)) continue;
+    for (let other = delta; other !== 0;) {
+      const remainder = (divisor % other) | 0;
+      divisor = other;
+      other = remainder;
     }
-    divisor = other;
+    divisor = Math.abs(divisor) | 0;
   }
-  return divisor | 0;
+  return divisor;
 }
 
 function writeGaps(at, values) {

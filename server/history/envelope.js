@@ -5,9 +5,8 @@ const FORMAT_VERSION = 1;
 const CRC_BYTES = 4;
 const HEADER_BYTES = CRC_BYTES + 2;
 
-// Noisy deltas hold few repeats, so a search for them costs time and saves nothing. A low memory
-// level starts a new Huffman table every few columns, which suits columns of unlike sizes.
-const DEFLATE = { strategy: constants.Z_RLE, memLevel: 5 };
+// Noisy deltas repeat only as runs, so a search for other repeats costs time and saves nothing.
+const DEFLATE = { strategy: constants.Z_RLE };
 
 export class DamagedHistoryError extends Error {}
 

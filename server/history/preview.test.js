@@ -36,7 +36,7 @@ test('the preview equals the alerts that the rule raised', async (t) => {
       points: points.map((values, at) => ({ serial: devices[at].serial, ...values })),
     }));
     await history.send(reports.slice(0, 20), devices);
-    await server.skip(6 * MINUTE_MS);
+    await history.seal();
     await history.send(reports.slice(20), devices);
 
     const alerts = await owner.get(history.route('alerts', { state: 'all', limit: 1000 }));

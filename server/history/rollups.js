@@ -51,23 +51,32 @@ export function emptyTotals(count) {
   return totals;
 }
 
-/** Adds the measures that start at `source[from]`, `stride` apart, to those at `totals[at]`. */
-export function addMeasures(totals, at, source, from, stride) {
-  let measure = 0;
-  for (; measure < FIRST_MIN; measure++) totals[at + measure] += source[from + measure * stride];
-  for (; measure < FIRST_MAX; measure++) {
-    totals[at + measure] = Math.min(totals[at + measure], source[from + measure * stride]);
+/**
+ * Adds the rows from `first` up to `end` of MEASURES columns, each `rows` long, to the measures at
+ * `totals[at]`. A rollup is such columns, and so are one span's totals, with a single row.
+ */
+export function addMeasures(totals, at, columns, rows, first, end) {
+  for (let measure = 0; measure < MEASURES; measure++) {
+    const stop = measure * rows + end;
+    let from = measure * rows + first;
+    let total = totals[at + measure];
+    if (measure < FIRST_MIN) while (from < stop) total += columns[from++];
+    else if (measure < FIRST_MAX) while (from < stop) total = Math.min(total, columns[from++]);
+    else if (measure < REPORTED) while (from < stop) total = Math.max(total, columns[from++]);
+    else while (from < stop) total |= columns[from++];
+    totals[at + measure] = total;
   }
-  for (; measure < REPORTED; measure++) {
-    totals[at + measure] = Math.max(totals[at + measure], source[from + measure * stride]);
-  }
-  totals[at + REPORTED] |= source[from + REPORTED * stride];
 }
+
+/** How many of the day's buckets start before `ts`. */
+export const bucketsBefore = (ts, dayStart) =>
+  Math.max(0, Math.min(BUCKETS_PER_DAY, Math.ceil((ts - dayStart) / BUCKET_MS)));
 
 /*
  * A summary holds the totals of the pieces that the site's midnights cut a UTC day into, so long
  * ranges need not read buckets. Each piece is its start, its end and its measures, as doubles.
  * A piece says nothing of the zone that cut it, so it stays true when the site's zone changes.
+ * Summaries are stored as base64, since the drivers make a string in half the time of a Buffer.
  */
 export const PIECE_HEADER = 2;
 export const PIECE_LENGTH = PIECE_HEADER + MEASURES;
@@ -78,24 +87,31 @@ export function encodeSummary(rollup, startAt, timezone) {
   const midnights = periodEdges('day', startAt, startAt + DAY_MS, timezone).slice(1, -1);
   const cuts = [startAt, ...midnights, startAt + DAY_MS];
   const pieces = new Float64Array((cuts.length - 1) * PIECE_LENGTH);
-  for (let piece = 0, bucket = 0; piece < cuts.length - 1; piece++) {
+  for (let piece = 0; piece < cuts.length - 1; piece++) {
+    const span = cuts.slice(piece, piece + 2);
     const totals = emptyTotals(1);
-    for (; startAt + bucket * BUCKET_MS < cuts[piece + 1]; bucket++) {
-      addMeasures(totals, 0, rollup, bucket, BUCKETS_PER_DAY);
-    }
-    pieces.set([cuts[piece], cuts[piece + 1]], piece * PIECE_LENGTH);
+    addMeasures(
+      totals,
+      0,
+      rollup,
+      BUCKETS_PER_DAY,
+      ...span.map((ts) => bucketsBefore(ts, startAt)),
+    );
+    pieces.set(span, piece * PIECE_LENGTH);
     pieces.set(totals, piece * PIECE_LENGTH + PIECE_HEADER);
   }
-  return wrap(new Uint8Array(pieces.buffer));
+  return wrap(new Uint8Array(pieces.buffer)).toString('base64');
 }
 
+const storedBytes = Buffer.alloc((MAX_PIECES + 1) * PIECE_BYTES);
 const decodedPieces = new Float64Array(MAX_PIECES * PIECE_LENGTH);
 const decodedBytes = new Uint8Array(decodedPieces.buffer);
 
 /** The pieces of a stored row, valid until the next call. */
 export const decodeSummary = ({ startAt, summary }) =>
   decoding('day totals', startAt, () => {
-    const body = unwrap(summary, decodedBytes.length);
+    const stored = storedBytes.subarray(0, storedBytes.write(summary, 'base64'));
+    const body = unwrap(stored, decodedBytes.length);
     const fits = body.length % PIECE_BYTES === 0 && body.length <= decodedBytes.length;
     assertIntact(fits, 'they have the wrong size');
     decodedBytes.set(body);

@@ -6,7 +6,7 @@ import { countBefore, recordsBetween } from './blocks.js';
 import { DamagedHistoryError } from './envelope.js';
 import {
   addMeasures,
-  BUCKET_MS,
+  bucketsBefore,
   BUCKETS_PER_DAY,
   decodeBuckets,
   decodeSummary,
@@ -25,7 +25,7 @@ const ROLLUPS_PER_TURN = 40;
 /** Totals for each span between ascending `edges`. What lies outside them is dropped. */
 class SpanTotals {
   constructor(edges) {
-    this.edges = edges;
+    this.edges = Float64Array.from(edges);
     this.spans = edges.length - 1;
     this.totals = emptyTotals(this.spans);
   }
@@ -35,23 +35,24 @@ class SpanTotals {
   }
 
   addRollup(dayStart, rollup) {
-    let span = this.#spanAt(dayStart);
-    for (let bucket = 0; bucket < BUCKETS_PER_DAY; bucket++) {
-      while (span < this.spans && this.edges[span + 1] <= dayStart + bucket * BUCKET_MS) span++;
-      if (span === this.spans) return;
-      if (span >= 0) addMeasures(this.totals, span * MEASURES, rollup, bucket, BUCKETS_PER_DAY);
+    for (let span = Math.max(0, this.#spanAt(dayStart)); span < this.spans; span++) {
+      const first = bucketsBefore(this.edges[span], dayStart);
+      if (first === BUCKETS_PER_DAY) return;
+      const end = bucketsBefore(this.edges[span + 1], dayStart);
+      addMeasures(this.totals, span * MEASURES, rollup, BUCKETS_PER_DAY, first, end);
     }
   }
 
   /** Adds a day by its summary, unless an edge falls inside one of its pieces. */
   addPieces(pieces) {
     for (let at = 0; at < pieces.length; at += PIECE_LENGTH) {
-      if (this.#spanAt(pieces[at]) !== this.#spanAt(pieces[at + 1] - 1)) return false;
+      if (this.edges[this.#spanAt(pieces[at]) + 1] < pieces[at + 1]) return false;
     }
     for (let at = 0; at < pieces.length; at += PIECE_LENGTH) {
       const span = this.#spanAt(pieces[at]);
       if (span < 0 || span === this.spans) continue;
-      addMeasures(this.totals, span * MEASURES, pieces, at + PIECE_HEADER, 1);
+      const first = at + PIECE_HEADER;
+      addMeasures(this.totals, span * MEASURES, pieces, 1, first, first + 1);
     }
     return true;
   }

@@ -26,7 +26,7 @@ async function startSealedDay(t) {
 const spoil = ({ server }, table, column, startAt) =>
   server.context.db
     .updateTable(table)
-    .set({ [column]: Buffer.from('not what was stored') })
+    .set({ [column]: column === 'summary' ? 'AAAA' : Buffer.from('not what was stored') })
     .where('startAt', '=', startAt)
     .execute();
 

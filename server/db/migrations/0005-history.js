@@ -14,7 +14,7 @@ export async function up({ schema }, types) {
     .addColumn('siteNo', 'bigint', ownedBy('sites.no'))
     .addColumn('startAt', 'bigint', required)
     // Before the large column, so that SQLite can read it without following overflow pages.
-    .addColumn('summary', types.bytes, required)
+    .addColumn('summary', 'text', required)
     .addColumn('buckets', types.bytes, required)
     .addPrimaryKeyConstraint('rollupsKey', ['siteNo', 'startAt'])
     .execute();
