@@ -35,6 +35,7 @@ browserTest(
     await button(page, 'Send').click();
     await page.getByText('10 kWh a day · 5 kWp').waitFor();
     await page.getByRole('group', { name: 'Yearly savings 730' }).waitFor();
+    await inspect(page, 'feedback-result');
     const [message] = await owner.get('/feedback');
     assert.equal(message.attachment.result.yearlySavings, 730);
     await waitFor(() => page.url().endsWith('/app/feedback'));

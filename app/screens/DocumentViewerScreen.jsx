@@ -14,12 +14,13 @@ import { useDocumentAccess } from '../hooks/useDocumentAccess';
 import { useResource } from '../hooks/useResource';
 import { useStoredFile } from '../hooks/useStoredFile';
 import { documentFile, shareDocument } from '../services/files';
+import { colors } from '../theme';
 
 const MAX_ZOOM = 5;
 
 function Picture({ uri, title }) {
   return (
-    <ScrollView maximumZoomScale={MAX_ZOOM} contentContainerStyle={styles.fill}>
+    <ScrollView maximumZoomScale={MAX_ZOOM} contentContainerStyle={styles.backdrop}>
       <Image
         source={{ uri }}
         accessible
@@ -88,5 +89,6 @@ export function DocumentViewerScreen({ route, navigation }) {
 }
 
 const styles = StyleSheet.create({
+  backdrop: { flexGrow: 1, backgroundColor: colors.well },
   fill: { flexGrow: 1 },
 });

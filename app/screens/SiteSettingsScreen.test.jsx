@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { aSite } from '../testing/fixtures';
 import { press, type } from '../testing/interact';
-import { renderScreen } from '../testing/renderScreen';
+import { renderScreen, settle } from '../testing/renderScreen';
 import { SiteSettingsScreen } from './SiteSettingsScreen';
 
 const open = (routes) => renderScreen(SiteSettingsScreen, { params: { siteId: 'site-1' }, routes });
@@ -40,11 +40,15 @@ test('a new gateway key is shown after a question', async () => {
 });
 
 test('deleting the site asks first, then returns to Sites even with unsaved edits', async () => {
-  const { server, navigation } = await open({ 'DELETE /sites/site-1': '' });
+  let answer;
+  const { server, navigation } = await open({
+    'DELETE /sites/site-1': () => new Promise((resolve) => (answer = resolve)),
+  });
   await type('Site name', 'Half a thought');
   await press('Delete site');
   expect(server.callsTo('DELETE /sites/site-1')).toHaveLength(0);
   await press('Delete');
+  await settle(answer);
   expect(navigation.getCurrentRoute().name).toBe('Sites');
 });
 

@@ -84,6 +84,10 @@ button:active {
   outline-offset: 2px;
 }
 
+input:focus-visible {
+  outline-offset: -1px;
+}
+
 #problem {
   margin: 0;
   color: #ff8080;

@@ -1,8 +1,22 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import escapeHtml from 'escape-html';
+import { WEB_BUILD_DIR } from '../http/webApp.js';
 import { CODE_DIGITS, CODE_MINUTES } from './signIns.js';
 
-const STYLES = readFileSync(new URL('./signInPage.css', import.meta.url), 'utf8');
+/** The app's typeface, from its web build. Without a build the page uses the system's. */
+function fontFaces() {
+  const files = existsSync(WEB_BUILD_DIR) ? readdirSync(WEB_BUILD_DIR, { recursive: true }) : [];
+  const faces = files.map((file) => {
+    const weight = /Manrope_(400|700)[\w.]+\.ttf$/.exec(file)?.[1];
+    const source = `url("/${file.replaceAll('\\', '/')}")`;
+    return weight
+      ? `@font-face{font-family:Manrope;font-weight:${weight};font-display:swap;src:${source}}`
+      : '';
+  });
+  return faces.join('');
+}
+
+const STYLES = fontFaces() + readFileSync(new URL('./signInPage.css', import.meta.url), 'utf8');
 
 const page = (title, content) => `<!doctype html>
 <html lang="en">

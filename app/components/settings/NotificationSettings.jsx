@@ -11,8 +11,7 @@ const WHEN_CLOSED = isWeb
   ? 'No notifications. This page has to stay open in a tab.'
   : 'Notifications come late or not at all. The phone decides when the app may check, at best every 15 minutes, and never in Expo Go.';
 
-function PermissionHint() {
-  const { state, request } = usePushPermission();
+function PermissionHint({ state, request }) {
   const hints = {
     undetermined: {
       message: 'Notifications are off',
@@ -39,6 +38,11 @@ function emailText({ emailAlerts, notifyCritical, email }) {
 }
 
 export function NotificationSettings({ me, disabled, onChange }) {
+  const permission = usePushPermission();
+  const whenOpen =
+    permission.state === 'granted'
+      ? 'A notification at once.'
+      : 'Alerts show inside the app at once.';
   const toggle = (name) => ({
     value: me[name],
     disabled,
@@ -46,13 +50,13 @@ export function NotificationSettings({ me, disabled, onChange }) {
   });
   return (
     <>
-      <PermissionHint />
+      <PermissionHint {...permission} />
       <Section title="Notifications">
         <Toggle icon="alert-octagon" label="Critical alerts" {...toggle('notifyCritical')} />
         <Toggle icon="alert" label="Warnings" {...toggle('notifyWarning')} />
       </Section>
       <Section title="What reaches you">
-        <Row icon="bell-ring-outline" label="App open" detail="A notification at once." />
+        <Row icon="bell-ring-outline" label="App open" detail={whenOpen} />
         <Row icon="bell-sleep-outline" label="App closed" detail={WHEN_CLOSED} />
         <Row icon="email-outline" label="E-mail" detail={emailText(me)} />
       </Section>
