@@ -53,7 +53,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radius = { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 };
 
-export const layout = { touch: 44, wideFrom: 768, narrowWidth: 640, wideWidth: 1080 };
+export const layout = { touch: 44, narrowWidth: 640, wideWidth: 1080 };
 
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 40, lineHeight: 48 },

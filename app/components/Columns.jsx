@@ -1,11 +1,12 @@
 import { Children } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { layout, space } from '../theme';
+import { useWideLayout } from '../hooks/useWideLayout';
+import { space } from '../theme';
 
 /** Each child (usually a fragment) is a column: side by side on a tablet, stacked on a phone. */
 export function Columns({ children }) {
-  const isWide = useWindowDimensions().width >= layout.wideFrom;
+  const isWide = useWideLayout();
   return (
     <View style={isWide ? styles.beside : styles.stack}>
       {Children.toArray(children).map((child) => (

@@ -5,9 +5,9 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 /** A screen's title. `subtitle` is text or an element, and `actions` sit at the far end. */
-export function Header({ title, subtitle, onBack, actions }) {
+export function Header({ title, subtitle, onBack, actions, style }) {
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, style]}>
       {onBack ? (
         <IconButton
           icon="chevron-left"

@@ -62,14 +62,15 @@ export function Screen({
       style={[styles.screen, title && safeArea]}
     >
       {title ? (
-        <View style={page}>
+        <View style={[page, styles.top]}>
           <Header
             title={title}
             subtitle={subtitle}
             actions={actions}
             onBack={onBack === undefined ? goBack : onBack}
+            style={styles.header}
           />
-          {banner ? <View style={styles.banner}>{banner}</View> : null}
+          {banner}
         </View>
       ) : null}
       {scroll ? (
@@ -105,7 +106,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   widePage: { maxWidth: layout.wideWidth },
-  banner: { marginBottom: space.md },
+  top: { gap: space.md, paddingBottom: space.md },
+  header: { minHeight: 60, paddingBottom: 0 },
   content: { flexGrow: 1, gap: space.md },
   fill: { flex: 1 },
   footer: { gap: space.sm, paddingTop: space.md },

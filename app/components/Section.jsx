@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   words: { flex: 1 },
-  value: { maxWidth: '55%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  value: { maxWidth: '55%', textAlign: 'right' },
   chevron: { marginHorizontal: -space.xs },
 });

@@ -55,7 +55,6 @@ function Acknowledge({ alert }) {
 export const AlertItem = memo(function AlertItem({ alert, timezone, mayAcknowledge, onOpen }) {
   const isOpen = alert.state !== 'cleared';
   const severity = SEVERITIES[alert.severity];
-  const raised = whenText(alert.raisedAt, timezone);
   return (
     <View
       style={[
@@ -63,17 +62,13 @@ export const AlertItem = memo(function AlertItem({ alert, timezone, mayAcknowled
         alert.state === 'active' && { borderColor: `${tones[severity.tone].color}66` },
       ]}
     >
-      <Touchable
-        aria-label={`${alert.title}. ${alert.summary}. ${severity.label}, ${alert.state}, raised ${raised}`}
-        onPress={() => onOpen(alert)}
-        style={styles.body}
-      >
+      <Touchable onPress={() => onOpen(alert)} style={styles.body}>
         <View style={styles.top}>
           <Text variant="strong" style={styles.title}>
             {alert.title}
           </Text>
           <Text variant="caption" style={styles.time}>
-            {raised}
+            {whenText(alert.raisedAt, timezone)}
           </Text>
           <Icon name="chevron-right" color={colors.muted} style={styles.chevron} />
         </View>

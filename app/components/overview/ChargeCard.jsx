@@ -28,36 +28,38 @@ function useTimeToGoText(siteId, { socPct, batteryKw }, wanted) {
   return `${goal} in about ${durationText(Math.max(1, estimate.minutes) * MINUTE_MS)}`;
 }
 
-/** The emptiest of several packs, which the site's mean could hide. */
-function lowestPack(reading, devices) {
-  const packs = devices
-    .filter(({ kind }) => kind === 'battery')
-    .map(({ id, name }) => ({
-      name,
-      socPct: reading.devices?.find((point) => point.id === id)?.socPct,
-    }))
-    .filter(({ socPct }) => socPct != null);
-  return packs.length > 1 ? packs.sort((a, b) => a.socPct - b.socPct)[0] : null;
+/** The packs that gave a charge in this reading, emptiest first. The site's mean could hide one. */
+function packCharges(reading, batteries) {
+  const chargeOf = (id) => reading.devices?.find((point) => point.id === id)?.socPct;
+  return batteries
+    .map(({ id, name }) => ({ name, socPct: chargeOf(id) }))
+    .filter(({ socPct }) => socPct != null)
+    .sort((a, b) => a.socPct - b.socPct);
 }
 
 /** The battery bank: its charge against the thresholds, and how long that will last. */
 export function ChargeCard({ siteId, reading, devices, asOf, visible }) {
-  const lit = !asOf && reading.socPct != null;
   const partial = reading.socPct != null && reading.partialFields?.includes('socPct');
-  const timeToGo = useTimeToGoText(siteId, reading, lit && visible && !partial);
+  // The missing pack may be the flat one, so a partial charge gets no reassuring colour.
+  const lit = !asOf && !partial && reading.socPct != null;
+  const timeToGo = useTimeToGoText(siteId, reading, lit && visible);
   const rules = useRules(siteId).data ?? [];
   const marks = [
     ...new Set(
       rules.filter((rule) => rule.enabled && rule.metric === 'socPct').map(({ value }) => value),
     ),
   ];
-  const lowest = lowestPack(reading, devices);
+  const batteries = devices.filter(({ kind }) => kind === 'battery');
+  const packs = packCharges(reading, batteries);
+  const details = Object.entries(DETAILS).filter(
+    ([field]) => reading[field] != null || batteries.some(({ reports }) => reports.includes(field)),
+  );
 
   const ink = lit ? sources.battery.onFill : asOf ? colors.dim : colors.muted;
   const notes = [
     asOf && `As of ${asOf}`,
     reading.socPct == null && 'No charge reading',
-    partial && 'Partial',
+    partial && (packs.length > 0 ? `Only ${packs.length} of ${batteries.length} packs` : 'Partial'),
     timeToGo,
   ];
   const charge = fieldText('socPct', reading.socPct);
@@ -85,7 +87,7 @@ export function ChargeCard({ siteId, reading, devices, asOf, visible }) {
           </Text>
         </View>
         <View style={styles.details}>
-          {Object.entries(DETAILS).map(([field, label]) => (
+          {details.map(([field, label]) => (
             <View key={field} accessible style={styles.detail}>
               <Text variant="strong" color={ink}>
                 {fieldText(field, reading[field])}
@@ -104,9 +106,9 @@ export function ChargeCard({ siteId, reading, devices, asOf, visible }) {
         color={ink}
         trackColor={lit ? colors.shade : colors.line}
       />
-      {lowest && (
+      {packs.length > 1 && (
         <Text variant="caption" color={ink} style={styles.lowest}>
-          Lowest pack: {lowest.name} at {fieldText('socPct', lowest.socPct)}
+          Lowest pack: {packs[0].name} at {fieldText('socPct', packs[0].socPct)}
         </Text>
       )}
     </Card>

@@ -1,0 +1,117 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { PAGE_SIZE } from '../hooks/useAlertList';
+import { anAlert, aSite } from '../testing/fixtures';
+import { NEVER_ANSWERS, refusal, TIMED_OUT } from '../testing/memoryServer';
+import { renderScreen, settle } from '../testing/renderScreen';
+import { AlertsScreen } from './AlertsScreen';
+
+const HISTORY = 'GET /sites/site-1/alerts';
+
+const show = (routes) => renderScreen(AlertsScreen, { params: { siteId: 'site-1' }, routes });
+async function press(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+}
+const acknowledgeButton = () => screen.queryByRole('button', { name: /^Acknowledge:/ });
+const listed = () => screen.getByTestId('alert-list').props.data;
+const reachEnd = () => settle(() => fireEvent(screen.getByTestId('alert-list'), 'endReached'));
+
+const past = Array.from({ length: 2.5 * PAGE_SIZE }, (_, index) => {
+  const raisedAt = new Date(Date.UTC(2026, 5, 1) - index * 60_000).toISOString();
+  return anAlert({ id: `old-${index}`, state: 'cleared', raisedAt, clearedAt: raisedAt });
+});
+
+function pageOfPast({ params: { before, limit } }) {
+  const start = past.findIndex(({ id }) => id === before) + 1;
+  return past.slice(start, start + limit);
+}
+
+test('this site’s alerts come and go as they are raised and cleared', async () => {
+  const { emit } = await show({ 'GET /alerts': [anAlert({ id: 'other', siteId: 'site-2' })] });
+  expect(screen.getByText('No active alerts')).toBeOnTheScreen();
+  await emit({ type: 'alert', event: 'raised', alert: anAlert() });
+  expect(screen.getByText('Low battery charge')).toBeOnTheScreen();
+  await emit({ type: 'alert', event: 'cleared', alert: anAlert({ state: 'cleared' }) });
+  expect(screen.getByText('No active alerts')).toBeOnTheScreen();
+});
+
+test('an empty list is not called good news without live readings', async () => {
+  await show({ 'GET /sites': [aSite({ latest: null })] });
+  expect(screen.getByText(/No live readings are arriving/)).toBeOnTheScreen();
+});
+
+test('a failure to load is never shown as no alerts', async () => {
+  const { server } = await show({ 'GET /alerts': TIMED_OUT });
+  expect(screen.getByText('The server took too long to answer.')).toBeOnTheScreen();
+  server.routes['GET /alerts'] = NEVER_ANSWERS;
+  await press('button', 'Retry');
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  expect(screen.queryByText('No active alerts')).toBeNull();
+});
+
+test('a failed Acknowledge says why, and a successful one keeps the alert listed', async () => {
+  const { server } = await show({
+    'GET /alerts': [anAlert()],
+    'POST /alerts/alert-1/ack': refusal(500, 'Something broke'),
+  });
+  await press('button', /^Acknowledge:/);
+  expect(screen.getByText('Something broke')).toBeOnTheScreen();
+  server.routes['POST /alerts/alert-1/ack'] = anAlert({ state: 'acknowledged' });
+  await press('button', /^Acknowledge:/);
+  expect(screen.getByText('Acknowledged')).toBeOnTheScreen();
+  expect(acknowledgeButton()).toBeNull();
+});
+
+test('Acknowledge is disabled offline', async () => {
+  const { goOffline } = await show({ 'GET /alerts': [anAlert()] });
+  await goOffline();
+  expect(acknowledgeButton()).toBeDisabled();
+});
+
+test('a viewer has no Acknowledge, but can open an alert and the thresholds', async () => {
+  const { navigation } = await show({
+    'GET /sites': [aSite({ role: 'viewer' })],
+    'GET /alerts': [anAlert()],
+  });
+  expect(acknowledgeButton()).toBeNull();
+  await press('button', /^Low battery charge/);
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'Alert',
+    params: { siteId: 'site-1', alertId: 'alert-1' },
+  });
+  await settle(() => navigation.goBack());
+  await press('button', 'Thresholds');
+  expect(navigation.getCurrentRoute().name).toBe('Thresholds');
+});
+
+test('All pages to the end, and takes a live alert without fetching again', async () => {
+  const { server, emit } = await show({ [HISTORY]: pageOfPast });
+  await press('radio', 'All');
+  for (let page = 0; page < 3; page++) await reachEnd();
+  await emit({ type: 'alert', event: 'raised', alert: anAlert() });
+  expect(listed().map(({ id }) => id)).toEqual(['alert-1', ...past.map(({ id }) => id)]);
+  expect(server.callsTo(HISTORY)).toHaveLength(3);
+});
+
+test('a page that fails keeps the earlier ones, and can be retried', async () => {
+  const { server } = await show({ [HISTORY]: pageOfPast });
+  await press('radio', 'All');
+  server.routes[HISTORY] = TIMED_OUT;
+  await reachEnd();
+  expect(listed()).toHaveLength(PAGE_SIZE);
+  server.routes[HISTORY] = pageOfPast;
+  await press('button', 'Retry');
+  expect(listed()).toHaveLength(2 * PAGE_SIZE);
+});
+
+test('coming back to All fetches one page, and shows what was missed', async () => {
+  const { server } = await show({ [HISTORY]: pageOfPast });
+  await press('radio', 'All');
+  await reachEnd();
+  await press('radio', 'Active');
+  server.routes[HISTORY] = () => [anAlert(), ...past.slice(0, PAGE_SIZE - 1)];
+  await press('radio', 'All');
+  expect(listed()[0].id).toBe('alert-1');
+  expect(server.callsTo(HISTORY)).toHaveLength(3);
+});
