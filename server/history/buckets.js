@@ -1,5 +1,3 @@
-import { SCALE } from '../../domain/readings.js';
-
 const [HELD, SUM, MIN, MAX, WIDTH] = [0, 1, 2, 3, 4];
 
 /** Gathers one quantity into equal spans of time: its extremes, and its integral over time. */
@@ -54,13 +52,7 @@ export class Buckets {
 }
 
 /**
- * The `{ min, mean, max }` of SOC or temperature in thousandths, or nulls. A reading that a gap
- * follows has no duration, but it may be the dip that raised an alert, so it still shows.
+ * The mean of SOC or temperature, or NaN. A reading that a gap follows has no duration, but it may
+ * be the dip that raised an alert, so it still shows.
  */
-export function levelOf(heldMs, sum, min, max) {
-  if (min > max) return { min: null, mean: null, max: null };
-  const mean = heldMs > 0 ? sum / heldMs : (min + max) / 2;
-  return { min: fromThousandths(min), mean: fromThousandths(mean), max: fromThousandths(max) };
-}
-
-export const fromThousandths = (value) => Math.round(value) / SCALE;
+export const meanLevel = (heldMs, sum, min, max) => (heldMs > 0 ? sum / heldMs : (min + max) / 2);

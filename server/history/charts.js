@@ -1,37 +1,36 @@
 import { periodEdges } from '../../domain/localTime.js';
-import { isoTime } from '../http/isoTime.js';
-import { fromThousandths, levelOf } from './buckets.js';
+import { meanLevel } from './buckets.js';
 import { LAYOUT, MEASURES } from './rollups.js';
+import { seriesJson } from './seriesJson.js';
 import { readTotals } from './totals.js';
 
-function chartPoint(ts, totals, at) {
-  const power = ({ heldMs, sum }) =>
-    totals[at + heldMs] > 0 ? fromThousandths(totals[at + sum] / totals[at + heldMs]) : null;
-  const level = ({ heldMs, sum, min, max }) =>
-    levelOf(totals[at + heldMs], totals[at + sum], totals[at + min], totals[at + max]);
-  const soc = level(LAYOUT.socPct);
-  const temperature = level(LAYOUT.tempC);
-  return {
-    ts: isoTime(ts),
-    pvKw: power(LAYOUT.pvKw),
-    loadKw: power(LAYOUT.loadKw),
-    importKw: power(LAYOUT.importKw),
-    exportKw: power(LAYOUT.exportKw),
-    batteryKw: power(LAYOUT.batteryKw),
-    genKw: power(LAYOUT.genKw),
-    socPct: soc.mean,
-    socMinPct: soc.min,
-    socMaxPct: soc.max,
-    tempC: temperature.mean,
-    tempMinC: temperature.min,
-    tempMaxC: temperature.max,
-  };
+const POWERS = ['pvKw', 'loadKw', 'importKw', 'exportKw', 'batteryKw', 'genKw'];
+const NAMES = [...POWERS, 'socPct', 'socMinPct', 'socMaxPct', 'tempC', 'tempMinC', 'tempMaxC'];
+
+const POWER_LAYOUTS = POWERS.map((name) => LAYOUT[name]);
+const LEVEL_LAYOUTS = [LAYOUT.socPct, LAYOUT.tempC];
+
+// In a gap the means are NaN and the extremes infinite, and both are written as null.
+function chartValues(totals) {
+  const values = new Float64Array((totals.length / MEASURES) * NAMES.length);
+  for (let at = 0, next = 0; at < totals.length; at += MEASURES) {
+    for (const { heldMs, sum } of POWER_LAYOUTS) {
+      values[next++] = totals[at + sum] / totals[at + heldMs];
+    }
+    for (const { heldMs, sum, min, max } of LEVEL_LAYOUTS) {
+      const lowest = totals[at + min];
+      const highest = totals[at + max];
+      values[next++] = meanLevel(totals[at + heldMs], totals[at + sum], lowest, highest);
+      values[next++] = lowest;
+      values[next++] = highest;
+    }
+  }
+  return values;
 }
 
-/** One point for each whole bucket that overlaps the range. */
+/** The JSON of a chart, with one point for each whole bucket that overlaps the range. */
 export async function readChart(source, { from, to, granularity }) {
   const edges = periodEdges(granularity, from, to, source.site.timezone);
   const totals = await readTotals(source, edges, { wholeDays: granularity === 'day' });
-  const points = edges.slice(0, -1).map((ts, span) => chartPoint(ts, totals, span * MEASURES));
-  return { granularity, points };
+  return seriesJson({ granularity }, edges.slice(0, -1), NAMES, chartValues(totals));
 }

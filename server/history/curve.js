@@ -2,9 +2,10 @@ import { heldUntil, HOLD_MS } from '../../domain/energy.js';
 import { SECOND_MS } from '../../domain/timing.js';
 import { isoTime } from '../http/isoTime.js';
 import { columnKey } from './blocks.js';
-import { Buckets, levelOf } from './buckets.js';
+import { Buckets, meanLevel } from './buckets.js';
 import { UNKNOWN } from './columns.js';
 import { scanReadings } from './scan.js';
+import { seriesJson } from './seriesJson.js';
 
 function addRows(buckets, keys, { block: { times, columns }, first, end }, afterLast) {
   for (const key of keys) {
@@ -18,7 +19,7 @@ function addRows(buckets, keys, { block: { times, columns }, first, end }, after
   }
 }
 
-/** The lowest, mean and highest reading of these devices in at most `most` equal buckets. */
+/** The JSON of these devices' lowest, mean and highest reading, in equal buckets. */
 export async function readCurve(source, devices, { metric, from, to, buckets: most }) {
   const bucketMs = Math.ceil((to - from) / most / SECOND_MS) * SECOND_MS;
   const count = Math.ceil((to - from) / bucketMs);
@@ -34,9 +35,11 @@ export async function readCurve(source, devices, { metric, from, to, buckets: mo
   }
   if (waiting) addRows(buckets, keys, waiting, Infinity);
 
-  const points = Array.from({ length: count }, (_, at) => ({
-    ts: isoTime(from + at * bucketMs),
-    ...levelOf(buckets.heldMs(at), buckets.sum(at), buckets.min(at), buckets.max(at)),
-  }));
-  return { from: isoTime(from), to: isoTime(to), bucketMs, points };
+  const times = Array.from({ length: count }, (_, at) => from + at * bucketMs);
+  const values = times.flatMap((_, at) => {
+    const [min, max] = [buckets.min(at), buckets.max(at)];
+    return [min, meanLevel(buckets.heldMs(at), buckets.sum(at), min, max), max];
+  });
+  const head = { from: isoTime(from), to: isoTime(to), bucketMs };
+  return seriesJson(head, times, ['min', 'mean', 'max'], Float64Array.from(values));
 }

@@ -1,7 +1,7 @@
 import { savings, selfConsumptionPct } from '../../domain/energy.js';
 import { localDate, periodEdges } from '../../domain/localTime.js';
+import { SCALE } from '../../domain/readings.js';
 import { HOUR_MS } from '../../domain/timing.js';
-import { fromThousandths } from './buckets.js';
 import { COVERED_MS, LAYOUT, MEASURES, REPORTED } from './rollups.js';
 import { readTotals } from './totals.js';
 
@@ -9,7 +9,7 @@ const rounded = (value, parts) => (value === null ? null : Math.round(value * pa
 
 function energyOf(totals, at) {
   const kwh = ({ bit, sum }) =>
-    totals[at + REPORTED] & bit ? fromThousandths(totals[at + sum] / HOUR_MS) : null;
+    totals[at + REPORTED] & bit ? Math.round(totals[at + sum] / HOUR_MS) / SCALE : null;
   return {
     pvKwh: kwh(LAYOUT.pvKw),
     loadKwh: kwh(LAYOUT.loadKw),

@@ -74,37 +74,30 @@ export const bucketsBefore = (ts, dayStart) =>
 
 /*
  * A summary holds the totals of the pieces that the site's midnights cut a UTC day into, so long
- * ranges need not read buckets. Each piece is its start, its end and its measures, as doubles.
+ * ranges need not read buckets. Each piece is its first bucket, its end and its measures, as floats.
  * A piece says nothing of the zone that cut it, so it stays true when the site's zone changes.
  * Summaries are stored as base64, since the drivers make a string in half the time of a Buffer.
  */
 export const PIECE_HEADER = 2;
 export const PIECE_LENGTH = PIECE_HEADER + MEASURES;
-const PIECE_BYTES = PIECE_LENGTH * Float64Array.BYTES_PER_ELEMENT;
+const PIECE_BYTES = PIECE_LENGTH * Float32Array.BYTES_PER_ELEMENT;
 const MAX_PIECES = 3;
 
 export function encodeSummary(rollup, startAt, timezone) {
   const midnights = periodEdges('day', startAt, startAt + DAY_MS, timezone).slice(1, -1);
-  const cuts = [startAt, ...midnights, startAt + DAY_MS];
-  const pieces = new Float64Array((cuts.length - 1) * PIECE_LENGTH);
+  const cuts = [0, ...midnights.map((ts) => bucketsBefore(ts, startAt)), BUCKETS_PER_DAY];
+  const pieces = new Float32Array((cuts.length - 1) * PIECE_LENGTH);
   for (let piece = 0; piece < cuts.length - 1; piece++) {
-    const span = cuts.slice(piece, piece + 2);
+    const [first, end] = cuts.slice(piece);
     const totals = emptyTotals(1);
-    addMeasures(
-      totals,
-      0,
-      rollup,
-      BUCKETS_PER_DAY,
-      ...span.map((ts) => bucketsBefore(ts, startAt)),
-    );
-    pieces.set(span, piece * PIECE_LENGTH);
-    pieces.set(totals, piece * PIECE_LENGTH + PIECE_HEADER);
+    addMeasures(totals, 0, rollup, BUCKETS_PER_DAY, first, end);
+    pieces.set([first, end, ...totals], piece * PIECE_LENGTH);
   }
   return wrap(new Uint8Array(pieces.buffer)).toString('base64');
 }
 
 const storedBytes = Buffer.alloc((MAX_PIECES + 1) * PIECE_BYTES);
-const decodedPieces = new Float64Array(MAX_PIECES * PIECE_LENGTH);
+const decodedPieces = new Float32Array(MAX_PIECES * PIECE_LENGTH);
 const decodedBytes = new Uint8Array(decodedPieces.buffer);
 
 /** The pieces of a stored row, valid until the next call. */
@@ -115,7 +108,7 @@ export const decodeSummary = ({ startAt, summary }) =>
     const fits = body.length % PIECE_BYTES === 0 && body.length <= decodedBytes.length;
     assertIntact(fits, 'they have the wrong size');
     decodedBytes.set(body);
-    return decodedPieces.subarray(0, body.length / Float64Array.BYTES_PER_ELEMENT);
+    return decodedPieces.subarray(0, body.length / Float32Array.BYTES_PER_ELEMENT);
   });
 
 // Floats are packed by their bits. Those of near values are near, so their deltas are short.

@@ -22,6 +22,8 @@ import {
 import { readChargeTrend } from './trend.js';
 import { startRecutting, startRetention } from './upkeep.js';
 
+const JSON_TYPE = 'application/json; charset=utf-8';
+
 const forViewers = (summary, schema) => ({
   config: { access: 'viewer' },
   schema: { summary, tags: ['History'], ...schema },
@@ -57,9 +59,10 @@ export async function historyRoutes(app, context) {
   app.get(
     '/sites/:id/telemetry',
     forViewers("Chart a site's power, charge and temperature", { querystring: chartQuery }),
-    async ({ site, query }) => {
+    async ({ site, query }, reply) => {
       const range = chartRange(query, site.timezone, clock.now());
-      return withHistory(site, (source) => readChart(source, range));
+      const json = await withHistory(site, (source) => readChart(source, range));
+      return reply.type(JSON_TYPE).send(json);
     },
   );
 
@@ -90,11 +93,12 @@ export async function historyRoutes(app, context) {
   app.get(
     '/sites/:id/readings',
     forViewers('Chart the readings that a rule watches', { querystring: curveQuery }),
-    async ({ site, query }) => {
+    async ({ site, query }, reply) => {
       const range = timeRange(query, site.timezone, clock.now());
-      return withHistory(site, (source) =>
+      const json = await withHistory(site, (source) =>
         readCurve(source, curveDevices(query, source.site), { ...query, ...range }),
       );
+      return reply.type(JSON_TYPE).send(json);
     },
   );
 

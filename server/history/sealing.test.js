@@ -67,7 +67,7 @@ async function assertAsModel(source, arrivals) {
   const { timezone } = source.site;
   for (const granularity of ['5min', 'hour', 'day']) {
     const edges = periodEdges(granularity, range.from, range.to, timezone);
-    (await readChart(source, { ...range, granularity })).points.forEach((point, at) => {
+    JSON.parse(await readChart(source, { ...range, granularity })).points.forEach((point, at) => {
       const model = (name) => modelSpan(arrivals, MODEL[name], edges[at], edges[at + 1]);
       for (const name of ['pvKw', 'importKw', 'exportKw', 'batteryKw']) {
         assertNear(point[name], model(name).mean, `${name} at ${point.ts}`);
@@ -90,7 +90,7 @@ async function assertAsModel(source, arrivals) {
   });
 
   const inside = { from: START + 7 * MINUTE_MS, to: range.to, metric: 'tempC', buckets: 50 };
-  const { points, bucketMs } = await readCurve(source, [DEVICES[0]], inside);
+  const { points, bucketMs } = JSON.parse(await readCurve(source, [DEVICES[0]], inside));
   for (const { ts, min, mean } of points) {
     const model = modelSpan(arrivals, ([a]) => a.tempC, Date.parse(ts), Date.parse(ts) + bucketMs);
     assertNear(min, model.min, `the curve's min at ${ts}`);

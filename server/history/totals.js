@@ -1,11 +1,12 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { DAY_MS } from '../../domain/timing.js';
 import { floorTo } from '../../domain/localTime.js';
+import { DAY_MS } from '../../domain/timing.js';
 import { inBatches } from '../db/batches.js';
 import { countBefore, recordsBetween } from './blocks.js';
 import { DamagedHistoryError } from './envelope.js';
 import {
   addMeasures,
+  BUCKET_MS,
   bucketsBefore,
   BUCKETS_PER_DAY,
   decodeBuckets,
@@ -44,15 +45,21 @@ class SpanTotals {
   }
 
   /** Adds a day by its summary, unless an edge falls inside one of its pieces. */
-  addPieces(pieces) {
-    for (let at = 0; at < pieces.length; at += PIECE_LENGTH) {
-      if (this.edges[this.#spanAt(pieces[at]) + 1] < pieces[at + 1]) return false;
+  addPieces(dayStart, pieces) {
+    const firstSpan = this.#spanAt(dayStart);
+    for (let at = 0, span = firstSpan; at < pieces.length; at += PIECE_LENGTH) {
+      const end = dayStart + pieces[at + 1] * BUCKET_MS;
+      if (this.edges[span + 1] < end) return false;
+      if (this.edges[span + 1] === end) span++;
     }
-    for (let at = 0; at < pieces.length; at += PIECE_LENGTH) {
-      const span = this.#spanAt(pieces[at]);
-      if (span < 0 || span === this.spans) continue;
+    for (
+      let at = 0, span = firstSpan;
+      at < pieces.length && span < this.spans;
+      at += PIECE_LENGTH
+    ) {
       const first = at + PIECE_HEADER;
-      addMeasures(this.totals, span * MEASURES, pieces, 1, first, first + 1);
+      if (span >= 0) addMeasures(this.totals, span * MEASURES, pieces, 1, first, first + 1);
+      if (this.edges[span + 1] === dayStart + pieces[at + 1] * BUCKET_MS) span++;
     }
     return true;
   }
@@ -61,7 +68,7 @@ class SpanTotals {
 // A damaged summary is no loss, as the day's buckets hold the same.
 function addSummary(spanTotals, row) {
   try {
-    return spanTotals.addPieces(decodeSummary(row));
+    return spanTotals.addPieces(row.startAt, decodeSummary(row));
   } catch (error) {
     if (error instanceof DamagedHistoryError) return false;
     throw error;

@@ -4,7 +4,7 @@ import { floorTo, localDate } from '../../domain/localTime.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/timing.js';
 import { reportAt, startHistorySite, steadyReports } from '../../testing/history.js';
 import { isoTime } from '../http/isoTime.js';
-import { decodeSummary } from './rollups.js';
+import { BUCKET_MS, decodeSummary } from './rollups.js';
 
 const DAY = { from: '2026-01-10T00:00Z', to: '2026-01-11T00:00Z' };
 const NOON = Date.UTC(2026, 0, 10, 12);
@@ -36,7 +36,10 @@ test('reports follow a change of time zone at once, and their summaries follow l
   assert.deepEqual(await pvByDay(history, '2026-01-10', '2026-01-11'), [18.25, 1.75]);
   await history.server.skip(0);
   const [, firstPieceEnd] = decodeSummary((await storedRows(history, 'rollups'))[0]);
-  assert.equal(firstPieceEnd, Date.parse('2026-01-11T00:00+05:45'));
+  assert.equal(
+    Date.parse(DAY.from) + firstPieceEnd * BUCKET_MS,
+    Date.parse('2026-01-11T00:00+05:45'),
+  );
   assert.deepEqual(await pvByDay(history, '2026-01-10', '2026-01-11'), [18.25, 1.75]);
 });
 
