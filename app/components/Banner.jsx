@@ -40,10 +40,14 @@ export function Banner({
     >
       <Icon name={icon ?? ICONS[tone]} color={color} />
       <View style={styles.words}>
-        <Text variant="strong">{message}</Text>
+        <View style={styles.headline}>
+          <Text variant="strong" style={styles.message}>
+            {message}
+          </Text>
+          {action ? <Button compact variant="quiet" {...action} style={styles.action} /> : null}
+        </View>
         {detail ? <Text variant="caption">{detail}</Text> : null}
       </View>
-      {action ? <Button compact variant="quiet" {...action} style={styles.action} /> : null}
       {onPress ? <Icon name="chevron-right" color={colors.text} /> : null}
     </Frame>
   );
@@ -60,5 +64,13 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   words: { flex: 1, paddingVertical: 10 },
-  action: { maxWidth: '45%', marginRight: -space.sm },
+  headline: { flexDirection: 'row', alignItems: 'center' },
+  message: { flex: 1 },
+  // The button's target reaches into the padding, so that the detail keeps the full width below.
+  action: {
+    maxWidth: '50%',
+    marginVertical: -10,
+    marginRight: -space.sm,
+    paddingHorizontal: space.sm,
+  },
 });

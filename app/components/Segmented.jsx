@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: radius.md,
+    boxShadow: `inset 0 0 0 1px ${colors.line}`,
     backgroundColor: colors.well,
   },
   target: { flexGrow: 1, minHeight: layout.touch, padding: space.xs },

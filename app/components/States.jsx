@@ -36,16 +36,14 @@ export function EmptyState({ icon, tone = 'accent', title, message, action, chil
   );
 }
 
-export function ErrorState({ error, title = 'Could not load this', onRetry }) {
+function ErrorState({ error, onRetry }) {
   return (
     <EmptyState
       icon="cloud-alert-outline"
       tone="neutral"
-      title={title}
-      message={error?.message}
-      action={
-        onRetry && { label: 'Retry', icon: 'refresh', variant: 'secondary', onPress: onRetry }
-      }
+      title="Could not load this"
+      message={error.message}
+      action={{ label: 'Retry', icon: 'refresh', variant: 'secondary', onPress: onRetry }}
     />
   );
 }

@@ -11,6 +11,7 @@ import { EmptyState, Loaded, LoadingState } from '../components/States';
 import { useAlertList } from '../hooks/useAlertList';
 import { useIsLive } from '../hooks/useFreshness';
 import { useSite } from '../hooks/useSite';
+import { useWideLayout } from '../hooks/useWideLayout';
 import { space } from '../theme';
 
 const FILTERS = [
@@ -58,6 +59,7 @@ export function AlertsScreen({ route, navigation }) {
   const site = useSite(siteId);
   const [filter, setFilter] = useState('active');
   const list = useAlertList(siteId, filter);
+  const wide = useWideLayout();
   const mayAcknowledge = mayActAs('operator', site);
   const openAlert = useCallback(
     ({ id }) => navigation.navigate('Alert', { siteId, alertId: id }),
@@ -71,7 +73,7 @@ export function AlertsScreen({ route, navigation }) {
 
   return (
     <Screen scroll={false}>
-      <View style={[pageStyle(), styles.toolbar]}>
+      <View style={[pageStyle(true), styles.toolbar]}>
         <Segmented
           label="Show alerts"
           options={FILTERS}
@@ -90,17 +92,21 @@ export function AlertsScreen({ route, navigation }) {
       <Loaded resource={list}>
         {(alerts) => (
           <FlatList
-            key={filter}
+            key={`${filter} ${wide}`}
+            numColumns={wide ? 2 : 1}
+            columnWrapperStyle={wide ? styles.pair : undefined}
             testID="alert-list"
             data={alerts}
             keyExtractor={idOf}
             renderItem={({ item }) => (
-              <AlertItem
-                alert={item}
-                timezone={site.timezone}
-                mayAcknowledge={mayAcknowledge}
-                onOpen={openAlert}
-              />
+              <View style={wide && styles.half}>
+                <AlertItem
+                  alert={item}
+                  timezone={site.timezone}
+                  mayAcknowledge={mayAcknowledge}
+                  onOpen={openAlert}
+                />
+              </View>
             )}
             windowSize={9}
             onEndReached={loadOlder}
@@ -108,7 +114,7 @@ export function AlertsScreen({ route, navigation }) {
             ListEmptyComponent={<NoAlerts siteId={siteId} filter={filter} />}
             ListFooterComponent={<NextPage list={list} />}
             refreshControl={<PullToRefresh onRefresh={list.refetch} />}
-            contentContainerStyle={[pageStyle(), styles.list]}
+            contentContainerStyle={[pageStyle(true), styles.list]}
           />
         )}
       </Loaded>
@@ -118,6 +124,8 @@ export function AlertsScreen({ route, navigation }) {
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md, paddingBottom: space.md },
-  filter: { flexGrow: 1 },
+  filter: { flexGrow: 1, maxWidth: 320, marginRight: 'auto' },
+  pair: { marginHorizontal: -space.md / 2 },
+  half: { width: '50%', paddingHorizontal: space.md / 2 },
   list: { flexGrow: 1, paddingBottom: space.md },
 });

@@ -9,7 +9,7 @@ import { OverviewScreen } from './OverviewScreen';
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,
-  default: { View: require('react-native').View },
+  ...jest.requireActual('react-native-reanimated'),
   useReducedMotion: jest.fn(),
 }));
 

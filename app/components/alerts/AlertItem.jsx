@@ -89,13 +89,14 @@ export const AlertItem = memo(function AlertItem({ alert, timezone, mayAcknowled
 
 const styles = StyleSheet.create({
   item: {
+    flexGrow: 1,
     marginBottom: space.md,
     borderWidth: 1,
     borderColor: colors.card,
     borderRadius: radius.lg,
     backgroundColor: colors.card,
   },
-  body: { gap: 2, padding: space.lg - 1 },
+  body: { flexGrow: 1, gap: 2, padding: space.lg - 1 },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   title: { flex: 1, fontSize: 16 },
   time: { maxWidth: '45%' },

@@ -10,7 +10,7 @@ function explanation(site) {
     return `Gateway ${site.gatewaySerial} last reported ${when}. Check its power and its connection.`;
   }
   const advice = mayActAs('owner', site)
-    ? 'Start it with this site’s key, and live power appears here within seconds.'
+    ? 'Start it with this site’s key, and live power appears here within seconds. A lost key can be replaced.'
     : 'Live power appears here as soon as the site’s owner connects it.';
   return `Gateway ${site.gatewaySerial} has sent no live reading yet. ${advice}`;
 }
@@ -18,7 +18,7 @@ function explanation(site) {
 /** Stands in for the flow diagram until there is a live reading to draw. */
 export function AwaitingGateway({ site, onOpenSettings }) {
   const action = {
-    label: 'Lost the key? Get a new one',
+    label: 'Get a new key',
     variant: 'secondary',
     onPress: onOpenSettings,
   };
