@@ -47,7 +47,8 @@ export const openFor = ({ raisedAt, clearedAt }, now) =>
 
 /** A value beside its threshold, with enough decimals never to read "20%, below 20%". */
 function crossedValueText(rule, value) {
-  return readingText(rule.metric, value, Math.abs(value - rule.value) < 0.1 ? 3 : 1);
+  const decimals = [1, 2].find((count) => value.toFixed(count) !== rule.value.toFixed(count));
+  return readingText(rule.metric, value, decimals ?? 3);
 }
 
 function recoveryText(rule) {

@@ -15,6 +15,9 @@ export const KIND_PLURALS = {
 
 export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
+/** Stops a line from breaking between a temperature and its unit. */
+export const unbroken = (text) => text.replaceAll(' °', '\u00A0°');
+
 /** "Charge below". */
 export const conditionText = ({ metric, comparator }) =>
   capitalised(`${metricNoun(metric)} ${comparator}`);

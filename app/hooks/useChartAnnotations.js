@@ -4,7 +4,7 @@ import { spanParams } from '../helpers/siteCalendar';
 import { useResource } from './useResource';
 import { useRules } from './useRules';
 
-export const MAX_MARKED_ALERTS = 200;
+const MAX_MARKED_ALERTS = 200;
 
 // The site's charge and temperature are the batteries', so an inverter's heat has no place there.
 const concernsBatteries = (metric, kind) =>

@@ -45,7 +45,7 @@ export const TimeAxis = memo(function TimeAxis({ x, top, timezone, labelScale })
 });
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute', fontVariant: ['tabular-nums'] },
+  label: { position: 'absolute' },
   value: { left: 0, textAlign: 'right' },
   time: { textAlign: 'center' },
 });

@@ -35,6 +35,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   entry: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 10, height: 3, borderRadius: radius.pill },
-  words: { flexShrink: 1, fontVariant: ['tabular-nums'] },
-  time: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
+  words: { flexShrink: 1 },
+  time: { marginLeft: 'auto' },
 });

@@ -44,7 +44,7 @@ function valuesToHold({ series, buckets, quantity, thresholds, marks }) {
  * Readings from `from` to `to` (ms), in the site's `timezone`. Touch it to read a value.
  * - `points` are the server's buckets. A null value is a gap in the line.
  * - `series` are `{ key, label, color }`, with `minKey` and `maxKey` to show each bucket's range.
- * - `caption` takes the legend's place above the plot.
+ * - `caption` takes the legend's place above the plot, and such a chart is only to look at.
  * - `quantity` says how values are written (see series.js).
  * - `thresholds` are `{ value, color, clearsAt? }`, `marks` are `{ ts, value, color }`, and
  *   `spans` are shaded times, `{ from, to, color }`.
@@ -88,22 +88,24 @@ export function TimeChart({
   const touch = ({ nativeEvent }) => setTouchedAt(x.invert(nativeEvent.locationX));
   const forMouse = (handle) => (event) =>
     event.nativeEvent.pointerType === 'mouse' && handle(event.nativeEvent);
-  const readout = <Readout {...{ series, buckets, touched, quantity, timezone }} />;
+  const reading = !caption && {
+    onStartShouldSetResponder: () => true,
+    onResponderGrant: touch,
+    onResponderMove: touch,
+    onResponderTerminate: () => setTouchedAt(null),
+    onPointerMove: forMouse(({ offsetX }) => setTouchedAt(x.invert(offsetX))),
+    onPointerLeave: forMouse(() => setTouchedAt(null)),
+  };
 
   return (
     <View style={styles.chart}>
-      {caption ?? readout}
+      {caption ?? <Readout {...{ series, buckets, touched, quantity, timezone }} />}
       <View
         accessible
         role="img"
         aria-label={summary}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => true}
-        onResponderGrant={touch}
-        onResponderMove={touch}
-        onResponderTerminate={() => setTouchedAt(null)}
-        onPointerMove={forMouse(({ offsetX }) => setTouchedAt(x.invert(offsetX)))}
-        onPointerLeave={forMouse(() => setTouchedAt(null))}
+        {...reading}
         style={[styles.surface, { height }]}
       >
         {width > left + EDGE && (
@@ -117,7 +119,6 @@ export function TimeChart({
           </View>
         )}
       </View>
-      {caption && touched ? readout : null}
     </View>
   );
 }

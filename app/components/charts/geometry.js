@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
 
-const VALUE_TICKS = 4;
+const TICK_SPACING = 42;
 
 const isKnown = (value) => typeof value === 'number';
 
@@ -39,8 +39,9 @@ export function extentOf(series, points) {
 export function valueScale({ values, minSpan, top, bottom }) {
   const low = values.length > 0 ? Math.min(...values) : 0;
   const high = Math.max(low + minSpan, ...values);
-  const y = scaleLinear([low, high], [bottom, top]).nice(VALUE_TICKS);
-  return { y, ticks: y.ticks(VALUE_TICKS) };
+  const count = Math.max(2, Math.round((bottom - top) / TICK_SPACING));
+  const y = scaleLinear([low, high], [bottom, top]).nice(count);
+  return { y, ticks: y.ticks(count) };
 }
 
 export const timeScale = ({ from, to, left, right }) =>

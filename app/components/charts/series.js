@@ -9,7 +9,7 @@ export const CHARGE = {
   minSpan: 20,
 };
 
-export const TEMPERATURE = {
+const TEMPERATURE = {
   text: (value) => fieldText('tempC', value),
   tick: (value) => fieldText('tempC', value).replace(' °C', '°'),
   minSpan: 10,

@@ -44,4 +44,4 @@ export function ReportCards({ report, asOf }) {
   );
 }
 
-const styles = StyleSheet.create({ pair: { columnGap: space.xxl } });
+const styles = StyleSheet.create({ pair: { columnGap: space.md } });

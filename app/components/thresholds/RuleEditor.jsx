@@ -32,12 +32,12 @@ function useReportDirty({ isDirty }, onDirtyChange) {
   }, [isDirty, onDirtyChange]);
 }
 
-function Submit({ form, label, disabled }) {
+function Submit({ form, disabled }) {
   return (
     <>
       <Banner tone="critical" message={form.error && 'Not saved'} detail={form.error} />
       <Button
-        label={form.saved ? 'Saved' : label}
+        label={form.saved ? 'Saved' : 'Save'}
         icon={form.saved ? 'check' : undefined}
         variant={form.saved ? 'secondary' : 'primary'}
         busy={form.saving}
@@ -75,7 +75,7 @@ export function RuleEditor({ site, rule, onDirtyChange }) {
     <>
       <ThresholdFields key={form.draft.metric} site={site} form={form} disabled={disabled} />
       {showsMore && <RuleOptions form={form} disabled={disabled} />}
-      <Submit form={form} label="Save" disabled={offline} />
+      <Submit form={form} disabled={offline} />
       {showsMore && <DeleteRule siteId={site.id} rule={rule} />}
       <Button
         compact
@@ -113,7 +113,7 @@ export function NewRule({ site, onDirtyChange, onSaved, onCancel }) {
       />
       <ThresholdFields key={form.draft.metric} site={site} form={form} disabled={disabled} />
       <RuleOptions form={form} disabled={disabled} />
-      <Submit form={form} label="Save" disabled={offline} />
+      <Submit form={form} disabled={offline} />
       <Button variant="quiet" label="Cancel" onPress={onCancel} />
     </Card>
   );

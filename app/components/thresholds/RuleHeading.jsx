@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { api } from '../../api/client';
-import { ruleTitle } from '../../helpers/ruleWords';
+import { ruleTitle, unbroken } from '../../helpers/ruleWords';
 import { useRuleAction } from '../../hooks/useRuleForm';
 import { colors, layout, space } from '../../theme';
 import { Banner } from '../Banner';
@@ -35,7 +35,7 @@ export function RuleHeading({ siteId, rule, title, isOpen, mayEdit, onPress, chi
             color={rule.enabled ? colors.text : colors.muted}
             style={styles.title}
           >
-            {title}
+            {unbroken(title)}
           </Text>
         </View>
         {children}

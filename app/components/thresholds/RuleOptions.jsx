@@ -6,7 +6,7 @@ import { Select } from '../Select';
 const DELAYS = [0, 30, 60, 120, 300, 600, 900, 1800, 3600];
 
 const kindOptions = (metric) => [
-  { value: null, label: metric === 'socPct' ? 'Whatever reports charge' : 'Every device' },
+  { value: null, label: metric === 'socPct' ? 'Batteries, or else any device' : 'Every device' },
   ...DEVICE_KINDS.map((kind) => ({ value: kind, label: capitalised(KIND_PLURALS[kind]) })),
 ];
 

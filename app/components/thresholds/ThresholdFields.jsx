@@ -87,11 +87,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
+    gap: space.md,
   },
   value: { fontFamily: fonts.bold, fontSize: 30 },
   invalid: { color: colors.critical },
-  severity: { flexGrow: 1, maxWidth: 190 },
+  severity: { flexGrow: 1 },
   problem: { marginTop: 6 },
 });

@@ -1,4 +1,4 @@
-import { clearsText, delayText, watchingText } from '../../helpers/ruleWords';
+import { clearsText, delayText, unbroken, watchingText } from '../../helpers/ruleWords';
 import { useDevices } from '../../hooks/useDevices';
 import { Text } from '../Text';
 
@@ -12,7 +12,7 @@ export function Watching({ site, rule, withClearLevel, style }) {
   ];
   return (
     <Text variant="caption" style={style}>
-      {facts.filter(Boolean).join(' · ')}
+      {unbroken(facts.filter(Boolean).join(' · '))}
     </Text>
   );
 }
