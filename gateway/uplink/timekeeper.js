@@ -10,6 +10,7 @@ const TOLERANCE_MS = 2 * SECOND_MS;
  */
 export function createTimekeeper(spool, clock) {
   const bootedAtByWall = () => clock.now() - clock.uptime();
+  const startUptime = clock.uptime();
   let epoch = null;
   let lastStamp = -Infinity;
 
@@ -20,11 +21,11 @@ export function createTimekeeper(spool, clock) {
   // An earlier boot never met the server. Its clock stands if that is possible, since a clock
   // with no battery is often wrong only just after a boot. Otherwise it was as wrong as this one.
   function earlierBootedAt({ bootedAt, firstUptime, lastUptime }, wallErrorMs) {
-    const latestEnd = epoch.bootedAt + LIVE_WINDOW_MS;
+    const latestEnd = epoch.bootedAt + startUptime + LIVE_WINDOW_MS;
     const fits = (start) => start + firstUptime >= EARLIEST_TS && start + lastUptime <= latestEnd;
     if (fits(bootedAt)) return bootedAt;
     // A clock that starts from nothing at each boot says nothing about how long the power was off.
-    const keptRunning = bootedAtByWall() > bootedAt + lastUptime;
+    const keptRunning = bootedAtByWall() + startUptime > bootedAt + lastUptime;
     return keptRunning && fits(bootedAt - wallErrorMs) ? bootedAt - wallErrorMs : null;
   }
 

@@ -24,6 +24,10 @@ function machine() {
     },
     bootAt1970: () => actions.boot(-trueTime),
     restart: () => (time = createTimekeeper(spool, clock)),
+    restartUnderNewBootId() {
+      clock = { ...clock, bootId: 'another' };
+      actions.restart();
+    },
     setClock: (errorMs) => (wallErrorMs = errorMs),
     wait: (ms) => (trueTime += ms),
     report() {
@@ -93,4 +97,14 @@ test('a report that may have been sent keeps its time, so that a resend is a rep
   meetServer(30_000);
   report();
   assert.deepEqual(errors(), [0, 0, 30_000]);
+});
+
+test('where each run counts as a boot, an earlier run keeps its times', () => {
+  const { boot, report, restartUnderNewBootId, wait, meetServer, errors } = machine();
+  boot(0);
+  wait(DAY_MS);
+  report();
+  restartUnderNewBootId();
+  meetServer();
+  assert.deepEqual(errors(), [0]);
 });
