@@ -1,4 +1,4 @@
-import { countText } from './formatNumber';
+import { countText, numberText } from './formatNumber';
 import { whenText } from './formatTime';
 
 const LINES_IN_SUMMARY = 3;
@@ -28,8 +28,8 @@ export function summaryNotification(alerts) {
   return {
     id: `summary-${alerts[0].id}`,
     severity: critical.length > 0 ? 'critical' : 'warning',
-    title: `${countText(alerts.length, 'alert')} at ${place}${critical.length > 0 ? `, ${critical.length} critical` : ''}`,
-    body: [...lines, `and ${alerts.length - lines.length} more`].join('\n'),
+    title: `${countText(alerts.length, 'alert')} at ${place}${critical.length > 0 ? `, ${numberText(critical.length)} critical` : ''}`,
+    body: [...lines, `and ${numberText(alerts.length - lines.length)} more`].join('\n'),
     target: siteIds.size === 1 ? { siteId: alerts[0].siteId } : {},
   };
 }

@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { SignInScreen } from '../screens/SignInScreen';
 import { pushChannel } from '../services/pushChannel';
 import { colors } from '../theme';
+import { InertWhenCovered } from './InertWhenCovered';
 import { ROUTES } from './routes';
 import { siteGate } from './SiteGate';
 
@@ -41,6 +42,8 @@ const DOCUMENT_TITLE = {
 // Opening another site's screen, or another alert, adds a screen and never reuses the present one.
 const subjectOf = ({ params = {} }) => params.alertId ?? params.deviceId ?? params.siteId;
 
+const screenLayout = (screen) => <InertWhenCovered>{siteGate(screen)}</InertWhenCovered>;
+
 function openNotification(navigation, { siteId, alertId }) {
   if (alertId) navigation.navigate('Alert', { siteId, alertId });
   else if (siteId) navigation.navigate('Site', { siteId, screen: 'Alerts' }, { pop: true });
@@ -65,7 +68,7 @@ export function AppNavigator({ signedIn }) {
       onReady={() => setReady(true)}
     >
       <Stack.Navigator
-        screenLayout={siteGate}
+        screenLayout={screenLayout}
         screenOptions={{ headerShown: false, cardStyle: styles.card }}
       >
         {signedIn ? (

@@ -15,22 +15,23 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
           const selected = index === state.index;
           const color = selected ? colors.accent : colors.text;
           return (
-            <Touchable
-              key={key}
-              role="tab"
-              aria-label={unread ? `${name}, ${unread} unread` : name}
-              aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              <View>
+            <View key={key} style={styles.slot}>
+              <Touchable
+                role="tab"
+                aria-label={unread ? `${name}, ${unread} unread` : name}
+                aria-selected={selected}
+                onPress={() => navigation.navigate(name)}
+                style={styles.tab}
+              >
                 <Icon name={icon} size={24} color={color} />
-                <Badge count={unread} style={styles.badge} />
+                <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+                  {name}
+                </Text>
+              </Touchable>
+              <View aria-hidden style={styles.badge}>
+                <Badge count={unread} />
               </View>
-              <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
-                {name}
-              </Text>
-            </Touchable>
+            </View>
           );
         })}
       </View>
@@ -49,12 +50,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.well,
     boxShadow: `0 2px 14px ${colors.backdrop}`,
   },
-  tab: { flex: 1, minHeight: 62, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  badge: {
-    position: 'absolute',
-    top: -6,
-    left: 16,
-    flexDirection: 'row',
-    justifyContent: 'center',
-  },
+  slot: { flex: 1 },
+  tab: { minHeight: 62, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  badge: { position: 'absolute', top: space.xs, left: '55%', pointerEvents: 'none' },
 });

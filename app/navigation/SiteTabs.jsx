@@ -8,6 +8,7 @@ import { ChartsScreen } from '../screens/ChartsScreen';
 import { OverviewScreen } from '../screens/OverviewScreen';
 import { ReportsScreen } from '../screens/ReportsScreen';
 import { FloatingTabBar } from './FloatingTabBar';
+import { InertWhenCovered } from './InertWhenCovered';
 
 const Tabs = createBottomTabNavigator();
 
@@ -23,23 +24,21 @@ export function SiteTabs({ route, navigation }) {
   const unread = useOpenAlerts(siteId).filter(({ state }) => state === 'active').length;
   return (
     <SafeAreaView style={styles.site}>
-      <SiteHeader
-        siteId={siteId}
-        onBack={() => navigation.popTo('Sites')}
-        onSettings={() => navigation.navigate('SiteSettings', { siteId })}
-      />
+      <SiteHeader siteId={siteId} onBack={() => navigation.popTo('Sites')} />
       <Tabs.Navigator
+        screenLayout={({ children }) => <InertWhenCovered>{children}</InertWhenCovered>}
         screenOptions={{ headerShown: false }}
         tabBar={(bar) => <FloatingTabBar {...bar} />}
       >
-        {TABS.map(({ name, component, icon }) => (
+        {TABS.map(({ name, component: Tab, icon }) => (
           <Tabs.Screen
             key={name}
             name={name}
-            component={component}
-            initialParams={{ siteId }}
             options={{ icon, unread: name === 'Alerts' ? unread : 0 }}
-          />
+          >
+            {/* As a real param of the tab, the id would appear twice in the web address. */}
+            {(tab) => <Tab {...tab} route={{ ...tab.route, params: { siteId } }} />}
+          </Tabs.Screen>
         ))}
       </Tabs.Navigator>
     </SafeAreaView>

@@ -48,11 +48,16 @@ const saveReadings = () => storedReadings.writeText(packed(newestReadings()));
 
 export async function restoreOfflineCache() {
   const [queries, readings] = await Promise.all([storedQueries.read(), storedReadings.read()]);
-  for (const { queryKey, data, at } of queries ?? []) {
-    queryClient.setQueryData(queryKey, data, { updatedAt: at });
+  try {
+    for (const { queryKey, data, at } of queries ?? []) {
+      queryClient.setQueryData(queryKey, data, { updatedAt: at });
+    }
+    restoreReadings(readings ?? []);
+  } catch {
+    // A damaged cache must not keep the app from starting.
+    queryClient.clear();
   }
   queryClient.invalidateQueries({ refetchType: 'none' });
-  restoreReadings(readings ?? []);
 }
 
 export const wipeOfflineCache = () =>

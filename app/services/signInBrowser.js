@@ -2,7 +2,7 @@ import * as Crypto from 'expo-crypto';
 import * as Linking from 'expo-linking';
 import * as WebBrowser from 'expo-web-browser';
 
-const grantIn = (url) => (url?.includes('signed-in') ? Linking.parse(url).queryParams.grant : null);
+const grantIn = (url) => /signed-in\?grant=([^&#]+)/.exec(url)?.[1] ?? null;
 
 /** The way out to the server's sign-in page and back: here, the system browser and a URL scheme. */
 export const signInBrowser = {

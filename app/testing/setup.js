@@ -18,6 +18,7 @@ jest.mock(
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `solarmonitor://${path.replace(/^\//, '')}`,
+  getInitialURL: jest.fn(async () => null),
 }));
 // The stack navigator still imports a module that React Native warns about.
 jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ __esModule: true, default() {} }));

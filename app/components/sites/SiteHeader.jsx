@@ -7,7 +7,6 @@ import { useSite } from '../../hooks/useSite';
 import { colors, radius, space } from '../../theme';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { Header } from '../Header';
-import { IconButton } from '../IconButton';
 import { pageStyle } from '../Screen';
 import { Text } from '../Text';
 import { SiteStatusChip } from './SiteStatusChip';
@@ -26,7 +25,7 @@ function Freshness({ siteId }) {
 }
 
 /** What stays above a site's tabs: its name, how fresh its readings are, and its status. */
-export function SiteHeader({ siteId, onBack, onSettings }) {
+export function SiteHeader({ siteId, onBack }) {
   const site = useSite(siteId);
   const inAlarm = useOpenAlerts(siteId).length > 0 || site?.status === 'alarm';
   return (
@@ -35,17 +34,7 @@ export function SiteHeader({ siteId, onBack, onSettings }) {
         title={site?.name}
         subtitle={<Freshness siteId={siteId} />}
         onBack={onBack}
-        actions={
-          <>
-            <SiteStatusChip siteId={siteId} inAlarm={inAlarm} />
-            <IconButton
-              icon="cog-outline"
-              label="Site settings"
-              onPress={onSettings}
-              style={styles.settings}
-            />
-          </>
-        }
+        actions={<SiteStatusChip siteId={siteId} inAlarm={inAlarm} />}
       />
       <ConnectionBanner siteId={siteId} style={styles.banner} />
     </View>
@@ -57,6 +46,5 @@ const styles = StyleSheet.create({
   dot: { width: 8, height: 8, borderRadius: radius.pill, backgroundColor: colors.dim },
   liveDot: { backgroundColor: colors.good },
   age: { flexShrink: 1, fontVariant: ['tabular-nums'] },
-  settings: { marginRight: -10 },
   banner: { marginBottom: space.md },
 });
