@@ -109,7 +109,7 @@ browserTest('Field case 23: after 12 h asleep, an open but dead socket fools no 
   await page.routeWebSocket('/live', (socket) => {
     if (!asleep) socket.connectToServer().onMessage((message) => asleep || socket.send(message));
   });
-  await page.goto(`/app/sites/${site.id}`);
+  await page.goto(`/app/sites/${site.id}`, { waitUntil: 'networkidle' });
   await feed();
   await liveMark(page).waitFor();
 

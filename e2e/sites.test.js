@@ -128,6 +128,8 @@ browserTest('screens have addresses that survive a reload, and Back works', asyn
   await page.getByRole('tab', { name: 'Reports' }).click();
   await page.waitForURL(`/app/sites/${site.id}/reports`);
   await page.goBack();
+  await page.getByRole('tab', { name: 'Overview', selected: true }).waitFor();
+  await page.goBack();
   await page.getByRole('heading', { name: 'Sites' }).waitFor();
 
   await page.goto(`/app/sites/${site.id}/alerts`);
