@@ -63,6 +63,7 @@ export function StrategyForm({ plan, onSent }) {
         />
       </FieldPair>
       <Banner tone="critical" message={form.error} />
+      <Banner icon="pencil-outline" message={form.formState.isDirty && 'Not saved yet'} />
       <Button label="Save" busy={form.saving} disabled={locked} onPress={form.submit} />
     </>
   );
