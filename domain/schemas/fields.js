@@ -43,7 +43,7 @@ export const textField = (label, maxLength) =>
   string()
     .label(label)
     .typeError(`${label} must be text`)
-    .trim()
+    .transform((text) => (typeof text === 'string' ? text.trim() : text))
     .max(maxLength, `${label} must be at most ${maxLength} characters`)
     .test('no-nul', `${label} must not contain a NUL character`, (text) => !text?.includes('\0'));
 

@@ -79,7 +79,7 @@ export class Sealer {
         records,
       }));
     return this.seat.transaction(async (trx) => {
-      if (tails.length > 0) await sealRecords(trx, tails);
+      if (tails.length > 0) await sealRecords(trx, tails, this.log);
       await writeCheckpoints(trx, this.seat.serverNo, seq, captured, { sealed: true });
     });
   }

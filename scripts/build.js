@@ -1,0 +1,3 @@
+import { buildWebIfNeeded } from './setup.js';
+
+buildWebIfNeeded();
