@@ -1,0 +1,31 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { setUp } from './setup.js';
+
+setUp();
+const { createSignInLink } = await import('../server/accounts/grants.js');
+const { findOrCreateUser } = await import('../server/accounts/users.js');
+const { readConfig } = await import('../server/config.js');
+const { startServer } = await import('../server/server.js');
+const { DEMO_SITES, startDemoSite } = await import('./demoSites.js');
+
+const DATA_DIR = mkdtempSync(path.join(tmpdir(), 'solar-monitor-demo-'));
+process.on('exit', () => rmSync(DATA_DIR, { recursive: true, force: true }));
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(0));
+
+// Only the address is taken from the environment, so a real database or mail server is never used.
+const { HOST, PORT } = process.env;
+const server = await startServer(readConfig({ HOST, PORT, DATA_DIR }));
+const { db } = server.context;
+const user = await findOrCreateUser(db, 'demo@example.com', Date.now());
+
+console.log('\n▸ Simulating three sites with five weeks of history');
+await Promise.all(DEMO_SITES.map((demo, index) => startDemoSite(server, user.id, demo, index + 1)));
+
+console.log(
+  '\nThe demo is ready. All its data is simulated, and is deleted when you press Ctrl+C.',
+);
+console.log(
+  `Sign in once with this link:\n\n  ${await createSignInLink(db, user.id, server.url, Date.now())}\n`,
+);
