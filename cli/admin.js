@@ -9,7 +9,7 @@ const run =
 export function addAdminCommands(program) {
   const admin = program
     .command('admin')
-    .description("chores on the server's database; they work beside a running server");
+    .description("chores on the server's database; most work beside a running server");
 
   admin
     .command('token')
@@ -37,4 +37,9 @@ export function addAdminCommands(program) {
     .description('copy the whole database, documents included, to one file')
     .argument('[file]', 'the new file or its folder (default: DATA_DIR/backups)')
     .action(run('backup', 'backUp'));
+
+  admin
+    .command('move-to-postgres')
+    .description('copy DATA_DIR into the empty database at DATABASE_URL; stop the server first')
+    .action(run('move', 'moveToPostgres'));
 }

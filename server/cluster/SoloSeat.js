@@ -5,7 +5,7 @@ import { Seat } from './Seat.js';
 const SERVER_NO = 1;
 
 /** Holds a file lock, which the system lets go of however the process ends. */
-function lockDataFolder(dataDir) {
+export function lockDataFolder(dataDir) {
   const lock = new Database(path.join(dataDir, 'server.lock'), { timeout: 0 });
   try {
     lock.pragma('journal_mode = MEMORY');

@@ -1,0 +1,27 @@
+import { existsSync } from 'node:fs';
+import { lockDataFolder } from '../../server/cluster/SoloSeat.js';
+import { copyToPostgres } from '../../server/db/copyToPostgres.js';
+import { sqliteFile } from '../../server/db/sqlite.js';
+import { readConfig } from '../../server/config.js';
+import { withDatabase } from './database.js';
+
+const printProgress = (table, rows) => console.error(`${table}: ${rows} rows`);
+
+export async function moveToPostgres() {
+  const config = readConfig(process.env);
+  if (!config.databaseUrl) throw new Error('Set DATABASE_URL to an empty PostgreSQL database');
+  const file = sqliteFile(config.dataDir);
+  if (!existsSync(file)) throw new Error(`There is no database at ${file}. Is DATA_DIR set?`);
+
+  const lock = lockDataFolder(config.dataDir);
+  try {
+    const onSqlite = { ...config, databaseUrl: null };
+    await withDatabase(
+      (source) => withDatabase((target) => copyToPostgres(source, target, printProgress), config),
+      onSqlite,
+    );
+  } finally {
+    lock.close();
+  }
+  console.log(`Moved. Start every server with this DATABASE_URL. ${file} is no longer needed.`);
+}
