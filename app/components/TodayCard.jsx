@@ -13,17 +13,19 @@ export function TodayCard({ siteId }) {
   const { data, error, now, fetchedAt, outdated } = useReport(site, 'day', useSiteToday(site));
   const { live, updatedAt } = useFreshness(siteId);
   const isOld = outdated || !live;
+  // Totals over no measured time are unknown, not zero.
+  const measured = data?.coveragePct ? data : null;
 
   function note() {
     if (data === undefined) return error ? 'Could not load' : 'Loading…';
-    if (!data?.coveragePct) return 'No readings yet';
+    if (!measured) return 'No readings yet';
     const countedUntil = Math.min(fetchedAt, updatedAt ?? fetchedAt);
     return isOld ? `As of ${whenText(countedUntil, site.timezone, now)}` : '';
   }
 
   return (
     <Card title="Today" aside={<Text variant="caption">{note()}</Text>}>
-      <EnergyFigures report={data} dimmed={isOld} />
+      <EnergyFigures report={measured} dimmed={isOld} />
     </Card>
   );
 }

@@ -36,6 +36,16 @@ test('shows what was reported, and a dash for what was not', async () => {
   expect(screen.queryByText('Generator')).toBeNull();
 });
 
+test('a day with no readings yet shows dashes, not zeros', async () => {
+  await renderScreen(() => <TodayCard siteId="site-1" />, {
+    params: { siteId: 'site-1' },
+    routes: { [REPORTS]: [{ pvKwh: 0, loadKwh: 0, genKwh: 0, coveragePct: 0 }] },
+  });
+  await screen.findByText('No readings yet');
+  expect(screen.getByLabelText('PV unknown')).toBeTruthy();
+  expect(screen.queryByLabelText(/0\.0 kWh/)).toBeNull();
+});
+
 test('at the site’s midnight, yesterday’s totals go, even if no answer comes', async () => {
   const app = await renderBeforeMidnight();
   await screen.findByLabelText('PV 14.2 kWh');
