@@ -16,6 +16,7 @@ import { whenText } from '../helpers/formatTime';
 import { missingReadingsText } from '../helpers/powerFlows';
 import { useDevices } from '../hooks/useDevices';
 import { useFreshness } from '../hooks/useFreshness';
+import { useOffline } from '../hooks/useOffline';
 import { useReading } from '../hooks/useReading';
 import { useSite } from '../hooks/useSite';
 import { useUnits } from '../hooks/useUnits';
@@ -68,6 +69,10 @@ function Equipment({ site, onOpen }) {
   );
 }
 
+function ControlRow(props) {
+  return <Row {...props} disabled={useOffline()} />;
+}
+
 export function OverviewScreen({ route, navigation }) {
   const { siteId } = route.params;
   const site = useSite(siteId);
@@ -88,14 +93,14 @@ export function OverviewScreen({ route, navigation }) {
           <Equipment site={site} onOpen={({ id }) => open('Device', { deviceId: id })} />
           <Section title="Site">
             {mayControl && (
-              <Row
+              <ControlRow
                 icon="calendar-clock"
                 label="Storage schedule"
                 onPress={() => open('Schedule')}
               />
             )}
             {mayControl && (
-              <Row
+              <ControlRow
                 icon="engine-outline"
                 label="Generator strategy"
                 onPress={() => open('Generator')}

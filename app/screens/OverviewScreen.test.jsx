@@ -106,6 +106,16 @@ test('an old reading is grey, dated and still, with no time to go', async () => 
   expect(screen.getByText(/^Last seen/)).toBeOnTheScreen();
 });
 
+test('the ways to the controls are off while offline', async () => {
+  const { goOffline } = await show();
+  const row = (name) => screen.getByRole('button', { name });
+  expect(row('Storage schedule')).toBeEnabled();
+  await goOffline();
+  expect(row('Storage schedule')).toBeDisabled();
+  expect(row('Generator strategy')).toBeDisabled();
+  expect(row('Documents')).toBeEnabled();
+});
+
 test('time to go is withdrawn when the battery turns round', async () => {
   const { emit } = await showReading(
     { batteryKw: -2 },
