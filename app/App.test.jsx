@@ -9,7 +9,6 @@ import { renderApp } from './testing/renderApp';
 import { settle } from './testing/renderScreen';
 
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true] }));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-crypto', () => {
   const crypto = require('node:crypto');

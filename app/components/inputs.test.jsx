@@ -10,8 +10,6 @@ import { Field } from './Field';
 import { Select } from './Select';
 import { Toggle } from './Toggle';
 
-jest.mock('@react-native-community/datetimepicker', () => () => null);
-
 function Form({ onSubmit }) {
   const { control, handleSubmit, setError } = useForm({
     defaultValues: { power: 2, enabled: false },

@@ -4,8 +4,6 @@ import { aDevice, anAlert, aRule, aSite } from '../testing/fixtures';
 import { renderScreen, settle } from '../testing/renderScreen';
 import { ChartsScreen } from './ChartsScreen';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-
 const TELEMETRY = 'GET /sites/site-1/telemetry';
 const HEAT = { metric: 'tempC', comparator: 'above' };
 

@@ -6,8 +6,6 @@ import { refusal } from '../testing/memoryServer';
 import { renderScreen, settle } from '../testing/renderScreen';
 import { ScheduleScreen } from './ScheduleScreen';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-
 const GET = 'GET /sites/site-1/schedule';
 const PUT = 'PUT /sites/site-1/schedule';
 const ROW = '01:00–05:00 · Mon';

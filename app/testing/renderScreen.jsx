@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { act, render } from '@testing-library/react-native';
 import { Providers } from '../navigation/Providers';
 import { siteGate } from '../navigation/SiteGate';
+import { queryClient } from '../services/resources';
 import { beginSession } from '../services/session';
 import { FakeSocket } from './FakeSocket';
 import { startMemoryServer } from './memoryServer';
@@ -27,6 +28,16 @@ export const settle = (change, ms = SETTLE_MS) =>
     if ('clock' in setTimeout) await jest.advanceTimersByTimeAsync(ms);
     else await new Promise((resolve) => setTimeout(resolve, ms));
   });
+
+/** An answer can mount parts that fetch more, so this waits for quiet, however slow the machine. */
+async function settleQueries() {
+  let quietTurns = 0;
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type === 'updated') quietTurns = 0;
+  });
+  while (quietTurns++ < 3) await settle(null, 0);
+  unsubscribe();
+}
 
 /** What a test does to the app from outside. */
 export const controlsFor = (server) => ({
@@ -68,5 +79,6 @@ export async function renderScreen(Component, { params, routes } = {}) {
   );
   await settle(null, 10);
   await settle(null, 10);
+  await settleQueries();
   return { ...controlsFor(server), navigation };
 }
