@@ -4,17 +4,19 @@ import { bearerToken } from '../secrets.js';
 import { HttpError, notFound } from './errors.js';
 
 const LEVELS = ['public', 'user', ...ROLES];
-const ID = /^[0-9a-f-]{36}$/;
 
 const REFUSALS = {
   operator: 'Your access to this site is view-only',
   owner: 'Only an owner of this site can do that',
 };
 
+/** Checked before a query, because PostgreSQL fails on some text, such as NUL. */
+export const isId = (text) => /^[0-9a-f-]{36}$/.test(text);
+
 /** The site's row with the user's `role` and `viewOnly`. Throws 404 or 403 if they may not. */
 export async function requireSite(db, userId, siteId, role, what = 'site') {
   const site =
-    ID.test(siteId) &&
+    isId(siteId) &&
     (await db
       .selectFrom('memberships')
       .innerJoin('sites', 'sites.id', 'memberships.siteId')
@@ -30,7 +32,7 @@ export async function requireSite(db, userId, siteId, role, what = 'site') {
 
 export async function requireRow(db, table, id) {
   const row =
-    ID.test(id) && (await db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst());
+    isId(id) && (await db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst());
   if (!row) throw notFound(singular(table));
   return row;
 }

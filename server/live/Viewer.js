@@ -1,5 +1,6 @@
 import WebSocket from 'ws';
 import { findSessionUser } from '../accounts/sessions.js';
+import { isId } from '../http/access.js';
 import { isoTime } from '../http/isoTime.js';
 import { CLOSE } from '../http/sockets.js';
 
@@ -87,6 +88,7 @@ export class Viewer {
     const { onlySiteId } = this;
     const user = await this.#findUser();
     if (!user) return this.close(CLOSE.signedOut);
+    if (onlySiteId !== null && !isId(onlySiteId)) return this.close(CLOSE.notMember);
     this.sessionExpiresAt = user.sessionExpiresAt;
 
     const memberships = await db
