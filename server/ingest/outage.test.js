@@ -20,8 +20,6 @@ test('a locked database acknowledges nothing, and recovers without a restart', a
 
   const otherProgram = new Database(sqliteFile(server.env.DATA_DIR));
   t.after(() => otherProgram.close());
-  // A query waits its turn, so the server holds no transaction once it has been answered.
-  await server.context.db.selectFrom('sites').select('id').execute();
   otherProgram.exec('begin immediate');
   server.clock.skip(5000);
   const low = { ts: iso(server.clock.now()), points: [{ serial: 'B1', socPct: 9 }] };
