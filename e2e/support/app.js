@@ -13,9 +13,14 @@ export const TABLET = { width: 1024, height: 768 };
 
 const webDir = path.resolve(process.env.WEB_BUILD_DIR || WEB_BUILD_DIR);
 
-/** `test`, skipped with its reason on a machine that has no Chromium. */
-export const browserTest = (name, run) =>
-  test(name, { skip: !chromiumPath && 'No Chromium on PATH or in CHROMIUM' }, run);
+const NO_CHROMIUM = 'No Chromium on PATH or in CHROMIUM';
+
+/** `test`. Without Chromium it is skipped with that reason, except in CI, where it fails. */
+export function browserTest(name, run) {
+  if (chromiumPath) return test(name, run);
+  if (process.env.CI === 'true') return test(name, () => assert.fail(NO_CHROMIUM));
+  return test(name, { skip: NO_CHROMIUM });
+}
 
 /** The real server (see `startTestServer`), serving the web build. */
 export function startAppServer(t, options) {
