@@ -47,6 +47,8 @@ browserTest(
       .getByText(/^Last updated \d\d:\d\d$/)
       .waitFor();
     assert.equal(await liveMark(page).count(), 0);
+    assert.ok(await button(page, 'Storage schedule').isDisabled());
+    assert.ok(await button(page, 'Generator strategy').isDisabled());
     await assertAccessible(page);
     await screenshot(page, 'site-offline');
     await page.getByRole('tab', { name: 'Alerts' }).click();
