@@ -3,8 +3,12 @@ import { createEmitter } from '../helpers/store';
 const taps = createEmitter();
 const showing = new Set();
 
-// Browsers offer notifications only over HTTPS and on localhost.
-const isSupported = () => window.isSecureContext && 'Notification' in window;
+// Browsers offer notifications only over HTTPS and on localhost. Chrome on Android grants the
+// permission, but then shows them only through a service worker.
+const isSupported = () =>
+  window.isSecureContext &&
+  'Notification' in window &&
+  !/Android.*Chrome/.test(navigator.userAgent);
 
 /** PushChannel in a browser. See pushChannel.js for what each call promises. */
 export const pushChannel = {
