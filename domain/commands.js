@@ -4,6 +4,9 @@ const NOT_TAKEN = {
   estop: "This site's gateway cannot stop devices",
 };
 
+/** What a gateway takes unless its hello says otherwise. */
+export const COMMAND_KINDS = ['schedule', 'generator', 'estop'];
+
 export const DEVICE_NOT_CONNECTED = 'Device not connected';
 
 /** Why a gateway that takes these `commands` cannot be sent one of this kind, or null. */

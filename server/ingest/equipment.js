@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { COMMAND_KINDS } from '../../domain/commands.js';
 import { MAX_DEVICES_PER_SITE } from '../../domain/limits.js';
 import { assignChecks } from '../alerts/ruleChecks.js';
 import { fieldsOfMask } from './records.js';
@@ -60,7 +61,7 @@ export function describeDevices(site, listed, now) {
   return problem;
 }
 
-export function describeCommands(site, kinds = ['schedule', 'generator', 'estop']) {
+export function describeCommands(site, kinds = COMMAND_KINDS) {
   const commands = JSON.stringify(kinds);
   if (commands === site.row.commands) return;
   site.row.commands = commands;

@@ -1,10 +1,8 @@
 import { JUDGED_COLUMNS } from '../alerts/alerts.js';
 import { ruleView } from '../alerts/rules.js';
+import { isStopAlert } from '../commands/stops.js';
 import { inBatches } from '../db/batches.js';
 import { Site } from './Site.js';
-
-// Emergency stops raise and clear their own alerts. Judging only counts them, for the status.
-const isStopAlert = ({ cause }) => cause.startsWith('estop:');
 
 async function bySite(query, siteIds) {
   const groups = new Map(siteIds.map((id) => [id, []]));
@@ -35,6 +33,7 @@ export async function readSites(db, siteIds) {
         checkpoint: { sealedSeq, stateSeq, state },
         devices: devices.get(row.id),
         rules: rules.get(row.id).map(ruleView),
+        // Emergency stops raise and clear their own alerts. Judging only counts them.
         alerts: alerts.get(row.id).filter((alert) => !isStopAlert(alert)),
         openStopAlerts: alerts.get(row.id).filter(isStopAlert).length,
       });

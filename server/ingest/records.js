@@ -1,4 +1,4 @@
-import { FIELDS, SCALE } from '../../domain/readings.js';
+import { FIELDS } from '../../domain/readings.js';
 import { EARLIEST_TS } from '../../domain/timing.js';
 
 /*
@@ -25,20 +25,6 @@ export function writeHeader(words, at, length, ts, live) {
   words[at] = length;
   words[at + 1] = Math.floor((ts - EARLIEST_TS) / 1000);
   words[at + 2] = (ts % 1000) | (live ? LIVE_FLAG : 0);
-}
-
-/** The record at `at` as `[{ slot, values }]`, where `values` has each known field by name. */
-export function readPoints(words, at) {
-  const points = [];
-  for (let next = at + HEADER_WORDS; next < at + words[at];) {
-    const head = words[next++];
-    const values = {};
-    for (let index = 0; index < FIELDS.length; index++) {
-      if (head & (1 << index)) values[FIELDS[index]] = words[next++] / SCALE;
-    }
-    points.push({ slot: head >>> SLOT_SHIFT, values });
-  }
-  return points;
 }
 
 /** A growing run of words. */

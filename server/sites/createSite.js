@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { COMMAND_KINDS } from '../../domain/commands.js';
 import { insertDefaultRules } from '../alerts/rules.js';
 import { hashSecret, newSecret } from '../secrets.js';
 
@@ -14,7 +15,7 @@ export async function createSite(trx, ownerId, fields, now) {
       ...fields,
       id: randomUUID(),
       gatewayKeyHash: hashSecret(gatewayKey),
-      commands: JSON.stringify(['schedule', 'generator', 'estop']),
+      commands: JSON.stringify(COMMAND_KINDS),
       createdAt: now,
     })
     .returningAll()
