@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { setUpBackgroundCheck } from './services/backgroundCheck';
+// Modules run on first use, but this one must wipe stored files even if no screen has shown any.
+import './services/files';
 
 // Outside any component, because the system may start the task without showing the app.
 setUpBackgroundCheck();

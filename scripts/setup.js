@@ -6,7 +6,7 @@ import { EXPO_CLI, EXPO_ENV, fromRoot, step } from './shell.js';
 
 const WEB_DIR = fromRoot('dist/web');
 const WEB_STAMP = fromRoot('dist/web.stamp');
-const NOT_WEB_SOURCES = /^(\..*|node_modules|android|ios|testing|.*\.test\.jsx?)$/;
+const NOT_WEB_SOURCES = /^(\..*|node_modules|android|ios|generated|testing|.*\.test\.jsx?)$/;
 const COMPRESSIBLE = /\.(js|css|html|json|ttf|svg)$/;
 
 export function installIfNeeded() {

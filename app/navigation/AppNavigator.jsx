@@ -72,11 +72,11 @@ export function AppNavigator({ signedIn }) {
         screenOptions={{ headerShown: false, cardStyle: styles.card }}
       >
         {signedIn ? (
-          Object.entries(ROUTES).map(([name, { component, title }]) => (
+          Object.entries(ROUTES).map(([name, { getComponent, title }]) => (
             <Stack.Screen
               key={name}
               name={name}
-              component={component}
+              getComponent={getComponent}
               getId={subjectOf}
               options={{ title }}
             />

@@ -1,6 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { QuestionDialog } from '../components/QuestionDialog';
 import { queryClient } from '../services/resources';
@@ -9,14 +8,14 @@ import { colors } from '../theme';
 /** What every screen expects above it. */
 export function Providers({ children }) {
   return (
-    <GestureHandlerRootView role="main" style={styles.root}>
+    <View role="main" style={styles.root}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           {children}
           <QuestionDialog />
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -1,3 +1,4 @@
+import { createElement } from 'react';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -13,10 +14,10 @@ import { InertWhenCovered } from './InertWhenCovered';
 const Tabs = createBottomTabNavigator();
 
 const TABS = [
-  { name: 'Overview', component: OverviewScreen, icon: 'transit-connection-variant' },
-  { name: 'Charts', component: ChartsScreen, icon: 'chart-line' },
-  { name: 'Reports', component: ReportsScreen, icon: 'file-chart-outline' },
-  { name: 'Alerts', component: AlertsScreen, icon: 'bell-outline' },
+  { name: 'Overview', getComponent: () => OverviewScreen, icon: 'transit-connection-variant' },
+  { name: 'Charts', getComponent: () => ChartsScreen, icon: 'chart-line' },
+  { name: 'Reports', getComponent: () => ReportsScreen, icon: 'file-chart-outline' },
+  { name: 'Alerts', getComponent: () => AlertsScreen, icon: 'bell-outline' },
 ];
 
 export function SiteTabs({ route, navigation }) {
@@ -30,14 +31,16 @@ export function SiteTabs({ route, navigation }) {
         screenOptions={{ headerShown: false }}
         tabBar={(bar) => <FloatingTabBar {...bar} />}
       >
-        {TABS.map(({ name, component: Tab, icon }) => (
+        {TABS.map(({ name, getComponent, icon }) => (
           <Tabs.Screen
             key={name}
             name={name}
             options={{ icon, unread: name === 'Alerts' ? unread : 0 }}
           >
             {/* As a real param of the tab, the id would appear twice in the web address. */}
-            {(tab) => <Tab {...tab} route={{ ...tab.route, params: { siteId } }} />}
+            {(tab) =>
+              createElement(getComponent(), { ...tab, route: { ...tab.route, params: { siteId } } })
+            }
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>

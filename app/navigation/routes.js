@@ -14,33 +14,36 @@ import { ThresholdsScreen } from '../screens/ThresholdsScreen';
 import { UserCenterScreen } from '../screens/UserCenterScreen';
 import { SiteTabs } from './SiteTabs';
 
-/** The signed-in stack. Web addresses start with /app/, since the API has the rest. */
+/**
+ * The signed-in stack. Web addresses start with /app/, since the API has the rest. A screen is
+ * behind a function so that its code runs only once it is opened (see metro.config.js).
+ */
 export const ROUTES = {
-  Sites: { component: SitesScreen, path: 'app' },
-  AddSite: { component: AddSiteScreen, path: 'app/add-site', title: 'Add site' },
+  Sites: { getComponent: () => SitesScreen, path: 'app' },
+  AddSite: { getComponent: () => AddSiteScreen, path: 'app/add-site', title: 'Add site' },
   Site: {
-    component: SiteTabs,
+    getComponent: () => SiteTabs,
     path: 'app/sites/:siteId',
     screens: { Overview: '', Charts: 'charts', Reports: 'reports', Alerts: 'alerts' },
   },
-  Alert: { component: AlertScreen, path: 'app/sites/:siteId/alerts/:alertId' },
-  Thresholds: { component: ThresholdsScreen, path: 'app/sites/:siteId/thresholds' },
-  Device: { component: DeviceScreen, path: 'app/sites/:siteId/devices/:deviceId' },
-  Schedule: { component: ScheduleScreen, path: 'app/sites/:siteId/schedule' },
-  Generator: { component: GeneratorScreen, path: 'app/sites/:siteId/generator' },
+  Alert: { getComponent: () => AlertScreen, path: 'app/sites/:siteId/alerts/:alertId' },
+  Thresholds: { getComponent: () => ThresholdsScreen, path: 'app/sites/:siteId/thresholds' },
+  Device: { getComponent: () => DeviceScreen, path: 'app/sites/:siteId/devices/:deviceId' },
+  Schedule: { getComponent: () => ScheduleScreen, path: 'app/sites/:siteId/schedule' },
+  Generator: { getComponent: () => GeneratorScreen, path: 'app/sites/:siteId/generator' },
   SiteSettings: {
-    component: SiteSettingsScreen,
+    getComponent: () => SiteSettingsScreen,
     path: 'app/sites/:siteId/settings',
     title: 'Site settings',
   },
-  Members: { component: MembersScreen, path: 'app/sites/:siteId/members' },
-  Documents: { component: DocumentsScreen, path: 'app/documents' },
+  Members: { getComponent: () => MembersScreen, path: 'app/sites/:siteId/members' },
+  Documents: { getComponent: () => DocumentsScreen, path: 'app/documents' },
   DocumentViewer: {
-    component: DocumentViewerScreen,
+    getComponent: () => DocumentViewerScreen,
     path: 'app/documents/:documentId',
     title: 'Document',
   },
-  Calculator: { component: CalculatorScreen, path: 'app/calculator' },
-  Feedback: { component: FeedbackScreen, path: 'app/feedback' },
-  UserCenter: { component: UserCenterScreen, path: 'app/account', title: 'User Center' },
+  Calculator: { getComponent: () => CalculatorScreen, path: 'app/calculator' },
+  Feedback: { getComponent: () => FeedbackScreen, path: 'app/feedback' },
+  UserCenter: { getComponent: () => UserCenterScreen, path: 'app/account', title: 'User Center' },
 };
