@@ -3,14 +3,17 @@ import { MINUTE_MS } from '../../domain/timing.js';
 
 const LATE_RUN_GAP_MS = 15 * MINUTE_MS;
 
-/** What judging remembers of one device's SOC or temperature. */
+/**
+ * What judging remembers of one device's SOC or temperature. A missing reading is NaN, not null:
+ * V8 updates a field that only ever holds numbers in place, and otherwise allocates at each write.
+ */
 export class Sensor {
   /** The newest in-range reading, believed or not. */
-  previous = null;
+  previous = NaN;
   previousTs = 0;
 
   /** The newest believed reading. */
-  value = null;
+  value = NaN;
   valueTs = 0;
   awaitsJudging = false;
 

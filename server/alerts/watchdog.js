@@ -23,7 +23,7 @@ export function restartWatch(site, now) {
 }
 
 export function checkGatewayOffline(site, now) {
-  if (site.lastLiveAt === null) return;
+  if (!site.lastLiveAt) return;
   if (now - Math.max(site.lastLiveAt, site.watchedSince) < SILENCE_MS) return;
   const summary = `The gateway has sent no live reading for ${SILENCE}, so nothing is being watched`;
   raiseOnce(site, { cause: OFFLINE, code: 'GATEWAY_OFFLINE', severity: 'critical', summary }, now);

@@ -4,7 +4,8 @@ import { fieldsOfMask, MASK_BITS } from './records.js';
 
 /** One device of a site that this server judges: its row, and its newest live point. */
 export class Device {
-  lastLiveAt = null;
+  /** 0 until the first live point. */
+  lastLiveAt = 0;
   latestTs = 0;
   latestMask = 0;
   latestValues = FIELDS.map(() => 0);
@@ -66,7 +67,7 @@ export class Device {
 
   snapshot() {
     const { lastLiveAt, latestTs, latestMask, latestValues, alarmsTs } = this;
-    const reporting = Object.values(this.sensors).filter((sensor) => sensor.previous !== null);
+    const reporting = Object.values(this.sensors).filter((sensor) => sensor.previousTs > 0);
     const sensors = Object.fromEntries(reporting.map((one) => [one.metric, one.snapshot()]));
     return { lastLiveAt, latestTs, latestMask, latestValues, alarmsTs, sensors };
   }

@@ -159,7 +159,7 @@ export class Engine {
   async drain() {
     await this.commits.synced();
     if (this.seat.hasPeers) return;
-    for (const site of this.sites.values()) this.sealer.queueIfDue(site, Infinity);
+    this.sealer.queueForShutdown(this.sites.values());
     while (this.sealer.hasWork) await this.commits.syncedAtOnce();
     await this.commits.synced();
     await this.#trim(this.context.clock.now());

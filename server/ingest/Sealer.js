@@ -3,7 +3,7 @@ import { isOutage } from '../db/outage.js';
 import { sealRecords } from '../history/sealing.js';
 import { writeCheckpoints } from './journal.js';
 
-const SEAL_AFTER_MS = 5 * MINUTE_MS;
+const SEAL_EVERY_MS = 5 * MINUTE_MS;
 const SEAL_AT_RECORDS = 720;
 
 // One round holds up the next commit, so it does little: the cost of this many records, where
@@ -11,9 +11,20 @@ const SEAL_AT_RECORDS = 720;
 const ROUND_COST = 3000;
 const SITE_COST = 200;
 
+// At shutdown nobody waits for a commit, and fewer, larger rounds finish sooner.
+const LAST_ROUNDS_COST = 30 * ROUND_COST;
+
+// A fleet that connects all at once must not fall due all at once, so each site has its own turn.
+// Steps of the golden ratio spread any run of site numbers evenly.
+const TURN_STEP_MS = Math.round(SEAL_EVERY_MS * 0.618034);
+
+const nextTurn = (site, now) =>
+  now + SEAL_EVERY_MS - ((now + site.no * TURN_STEP_MS) % SEAL_EVERY_MS);
+
 /** Moves sites' tails into sealed history, a few sites after each commit. */
 export class Sealer {
   #due = new Set();
+  #roundCost = ROUND_COST;
 
   constructor({ log, clock }, seat) {
     this.log = log;
@@ -26,7 +37,7 @@ export class Sealer {
   }
 
   noteRecord(site, now) {
-    if (++site.tailRecords === 1) site.sealDueAt = now + SEAL_AFTER_MS;
+    if (++site.tailRecords === 1) site.sealDueAt = nextTurn(site, now);
     if (site.tailRecords === SEAL_AT_RECORDS) this.#due.add(site);
   }
 
@@ -34,11 +45,16 @@ export class Sealer {
     if (site.tailRecords > 0 && site.sealDueAt <= now) this.#due.add(site);
   }
 
+  queueForShutdown(sites) {
+    this.#roundCost = LAST_ROUNDS_COST;
+    for (const site of sites) this.queueIfDue(site, Infinity);
+  }
+
   /** Picks this round's sites and captures their tails, at the instant that `batch` closes. */
   capture(batch) {
     const sites = new Set(batch.seals);
     // Twice what came in, so that sealing always gains on a flood of backlog.
-    let budget = Math.max(ROUND_COST, 2 * batch.records);
+    let budget = Math.max(this.#roundCost, 2 * batch.records);
     for (const site of this.#due) {
       if (budget <= 0) break;
       budget -= SITE_COST + site.tailRecords;
@@ -66,7 +82,7 @@ export class Sealer {
       site.tail.drop(records.length);
       site.tailRecords -= count;
       site.sealedSeq = seq;
-      site.sealDueAt = now + SEAL_AFTER_MS;
+      site.sealDueAt = nextTurn(site, now);
       if (site.tailRecords >= SEAL_AT_RECORDS) this.#due.add(site);
     }
   }
@@ -86,7 +102,7 @@ export class Sealer {
 
   #postpone(site, error) {
     this.log.error(`Cannot seal the readings of site ${site.id}: ${error.message}`);
-    site.sealDueAt = this.clock.now() + SEAL_AFTER_MS;
+    site.sealDueAt = this.clock.now() + SEAL_EVERY_MS;
   }
 
   forget(site) {

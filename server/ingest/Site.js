@@ -2,12 +2,12 @@ import { planTotals } from '../../domain/siteTotals.js';
 import { REPORT_INTERVAL_MS, STALE_AFTER_MS } from '../../domain/timing.js';
 import { OpenAlerts } from '../alerts/OpenAlerts.js';
 import { Device } from './Device.js';
+import { newFloodWindow } from './floodLimit.js';
 import { WordBuffer } from './records.js';
 
 const MAX_RECENT_TIMES = 256;
 
-export const isOnline = (lastLiveAt, now) =>
-  lastLiveAt !== null && now - lastLiveAt <= STALE_AFTER_MS;
+export const isOnline = (lastLiveAt, now) => now - lastLiveAt <= STALE_AFTER_MS;
 
 /** Everything that this server holds in memory about a site that it judges. */
 export class Site {
@@ -23,7 +23,8 @@ export class Site {
   latestTs = 0;
   /** The ts of live reports that were not yet old when the last one came. */
   recentTimes = [];
-  lastLiveAt = null;
+  /** 0 until the first live report. */
+  lastLiveAt = 0;
   watchedSince = 0;
   lateRun = null;
   reportsSeen = 0;
@@ -36,7 +37,7 @@ export class Site {
   sealDueAt = Infinity;
 
   gateway = null;
-  floodWindow = { since: 0, messages: 0 };
+  floodWindow = newFloodWindow();
   #totalsPlan = null;
 
   /** `commits` takes the site's changes to the database. */

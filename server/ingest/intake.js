@@ -9,6 +9,9 @@ import { dateReport, followsClockReset, isRepeat } from './reportTime.js';
 
 const MAX_POINT_WORDS = 1 + FIELDS.length;
 
+const FIELD_INDEXES = new Map(FIELDS.map((field, index) => [field, index]));
+const pointValues = new Int32Array(FIELDS.length);
+
 const byTime = (one, other) => one.moment.ts - other.moment.ts;
 
 /** Pairs each usable point with its device. A bad point or value costs nothing but itself. */
@@ -48,19 +51,23 @@ function isBelieved(site, sensor, ts, value) {
 /** Writes a point's known values at `words[at]`, and gives the position after them. */
 function writePoint(site, device, point, ts, words, at) {
   let mask = 0;
-  let next = at + 1;
-  for (let index = 0; index < FIELDS.length; index++) {
-    const field = FIELDS[index];
+  // Walking a point's own keys is faster than asking it for each field, most of which it lacks.
+  for (const field in point) {
     const value = point[field];
     if (!isInRange(field, value)) continue;
+    const index = FIELD_INDEXES.get(field);
+    if (index === undefined) continue;
     const scaled = toThousandths(value);
     const isJudged = field === 'socPct' || field === 'tempC';
     if (isJudged && !isBelieved(site, device.sensors[field], ts, scaled / SCALE)) continue;
     mask |= 1 << index;
-    words[next++] = scaled;
+    pointValues[index] = scaled;
   }
-  words[at] = (device.slot << SLOT_SHIFT) | mask;
-  return next;
+  words[at++] = (device.slot << SLOT_SHIFT) | mask;
+  for (let index = 0; index < FIELDS.length; index++) {
+    if (mask & (1 << index)) words[at++] = pointValues[index];
+  }
+  return at;
 }
 
 function writeRecord(site, matched, { ts, now, live }) {

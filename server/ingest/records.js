@@ -27,15 +27,19 @@ export function writeHeader(words, at, length, ts, live) {
   words[at + 2] = (ts % 1000) | (live ? LIVE_FLAG : 0);
 }
 
+// Allocating an array costs far more than this much memory.
+const MIN_WORDS = 256;
+const NO_WORDS = new Int32Array(0);
+
 /** A growing run of words. */
 export class WordBuffer {
-  words = new Int32Array(0);
+  words = NO_WORDS;
   length = 0;
 
   /** Makes room for `count` more words, and returns the array to write them to. */
   reserve(count) {
     if (this.length + count > this.words.length) {
-      const grown = new Int32Array(Math.max(this.words.length * 2, this.length + count));
+      const grown = new Int32Array(Math.max(MIN_WORDS, this.words.length * 2, this.length + count));
       grown.set(this.words);
       this.words = grown;
     }

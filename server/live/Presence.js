@@ -5,7 +5,7 @@ import { telemetryOf } from './telemetry.js';
 
 const UNKNOWN_VALUES = Object.fromEntries(FIELDS.map((field) => [field, null]));
 
-const sightingOfSite = (site) => ({ lastSeen: site.lastLiveAt, latest: telemetryOf(site) });
+const sightingOfSite = (site) => ({ lastSeen: site.lastLiveAt || null, latest: telemetryOf(site) });
 
 const sightingOfDevice = (device) =>
   device.lastLiveAt && {

@@ -4,7 +4,7 @@ import { isoTime } from '../http/isoTime.js';
 
 /** The live message for a site's newest live report, or null if it has had none. */
 export function telemetryOf(site) {
-  if (site.lastLiveAt === null) return null;
+  if (!site.lastLiveAt) return null;
   const points = new Map();
   for (const device of site.devices) {
     if (device.latestTs === site.latestTs) points.set(device, device.knownValues());
