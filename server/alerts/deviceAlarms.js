@@ -13,11 +13,10 @@ export function judgeAlarms(site, device, alarms, moment) {
     const summary = `${device.name}: ${alarm.message || code}`;
     const open = site.alerts.get(cause);
     current.add(cause);
-    if (!open) {
-      site.alerts.raise({ cause, deviceId: device.id, code, summary, severity }, moment);
-    } else if (severity === 'critical' && open.severity !== severity) {
-      site.alerts.save(Object.assign(open, { severity, summary }), 'updated');
-    }
+    if (open && (open.severity === 'critical' || severity === 'warning')) continue;
+    // The warning may have been muted or acknowledged, so turning critical is an alert of its own.
+    if (open) site.alerts.clear(open, moment.ts, 'escalated');
+    site.alerts.raise({ cause, deviceId: device.id, code, summary, severity }, moment);
   }
   for (const alert of site.alerts.list()) {
     if (alert.cause.startsWith(prefix) && !current.has(alert.cause)) {

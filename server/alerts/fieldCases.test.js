@@ -121,6 +121,27 @@ test('field case 14: a repeated device alarm is one alert with its first time', 
   assert.equal(alert.message, 'Test Farm: Battery 1: Cell imbalance');
 });
 
+test('a device alarm that turns critical notifies again, once, even if it was acknowledged', async (t) => {
+  const { owner, report, alerts, watch } = await watchedSite(t, []);
+  const live = await watch();
+  const alarm = (severity) => report({ serial: 'B1', alarms: [{ code: 'CELL', severity }] });
+  await alarm('warning');
+  await owner.post(`/alerts/${(await alerts())[0].id}/ack`);
+  for (const severity of ['critical', 'warning', 'critical']) await alarm(severity);
+
+  assert.deepEqual(
+    (await alerts()).map(({ severity, state, clearReason }) => [severity, state, clearReason]),
+    [
+      ['warning', 'cleared', 'escalated'],
+      ['critical', 'active', null],
+    ],
+  );
+  assert.deepEqual(
+    (await live.raised()).map(({ severity }) => severity),
+    ['warning', 'critical'],
+  );
+});
+
 test('field case 15: one pack does not hide behind the mean', async (t) => {
   const devices = [BATTERY, { ...BATTERY, serial: 'B2', capacityKwh: 20 }];
   const { report, alerts, view } = await watchedSite(t, [LOW], { devices });
