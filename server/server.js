@@ -1,5 +1,3 @@
-import pino from 'pino';
-import pretty from 'pino-pretty';
 import { emailOverdueAlerts } from './alerts/outbox.js';
 import { apiRoutes } from './api.js';
 import { Bus } from './cluster/bus.js';
@@ -13,6 +11,7 @@ import { Ingest } from './ingest/Ingest.js';
 import { createJobs } from './jobs.js';
 import { createLiveSockets } from './live/liveSockets.js';
 import { Viewers } from './live/Viewers.js';
+import { createLog } from './log.js';
 import { createMailer } from './mail/mailer.js';
 
 // Room for every gateway to reconnect at once after a restart.
@@ -20,9 +19,6 @@ const CONNECTION_BACKLOG = 16_384;
 
 // How long requests under way, and sockets that were asked to close, get at shutdown.
 const CLOSE_GRACE_MS = 2000;
-
-const createLog = (level) =>
-  pino({ level, base: null }, pretty({ sync: true, translateTime: 'SYS:yyyy-mm-dd HH:MM:ss' }));
 
 /** Starts the whole server and resolves once it listens. */
 export async function startServer(config, { clock = Date, webDir = WEB_BUILD_DIR } = {}) {

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import Database from 'better-sqlite3';
+import { upsert } from '../db/batches.js';
 import { Seat } from './Seat.js';
 
 const SERVER_NO = 1;
@@ -24,15 +25,13 @@ export class SoloSeat extends Seat {
     const seat = new SoloSeat(db, SERVER_NO);
     seat.lock = lockDataFolder(config.dataDir);
     // With this row, a PostgreSQL server takes the sites over after the data is moved there.
-    await db
-      .insertInto('servers')
-      .values({ no: SERVER_NO, startedAt: clock.now() })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute()
-      .catch((error) => {
+    // Writing it also finds a disk that is still full, before any site is loaded in vain.
+    await upsert(db, 'servers', ['no'], [{ no: SERVER_NO, startedAt: clock.now() }]).catch(
+      (error) => {
         seat.leave();
         throw error;
-      });
+      },
+    );
     return seat;
   }
 

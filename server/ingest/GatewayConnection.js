@@ -10,21 +10,31 @@ import { checkHello, checkReports, checkResult } from './messages.js';
 // Past this much unsynced input, a gateway is not read until the next commit. Others go first.
 const FAIR_SHARE_BYTES = 64 * 1024;
 
+/**
+ * Writes ASCII text of up to 125 characters as one WebSocket text frame (RFC 6455, section 5.2).
+ * ws writes a frame's header and text apart, which makes an acknowledgement cost a third more.
+ */
+const writeShortText = (stream, text) =>
+  stream.write(String.fromCharCode(0x81, text.length) + text, 'latin1');
+
 /** One gateway's socket. */
 export class GatewayConnection {
   heard = true;
   pinged = false;
   #unsyncedBytes = 0;
 
-  constructor(context, site, socket) {
+  /** `stream` is the TCP connection under the WebSocket `socket`. */
+  constructor(context, site, socket, stream) {
     this.context = context;
     this.site = site;
     this.socket = socket;
+    this.stream = stream;
     site.gateway?.close(CLOSE.replaced);
     site.gateway = this;
 
     socket.on('message', (data) => this.#receive(data));
-    socket.on('pong', () => (this.heard = true));
+    socket.on('ping', () => this.#hear(context.clock.now()));
+    socket.on('pong', () => this.#hear(context.clock.now()));
     socket.on('close', () => this.#detach());
     // ws has already closed the socket, with a code that names the cause.
     socket.on('error', () => {});
@@ -40,13 +50,24 @@ export class GatewayConnection {
     this.socket.close(code, reason);
   }
 
+  /** Whether there is any point in sending. A gateway that has stopped reading is cut off. */
+  #isListening() {
+    if (this.stream.writableLength > MAX_MESSAGE_BYTES) this.socket.terminate();
+    return this.socket.readyState === WebSocket.OPEN;
+  }
+
   /** Returns whether the message went out. */
   send(message) {
-    const { socket } = this;
-    if (socket.bufferedAmount > MAX_MESSAGE_BYTES) socket.terminate();
-    if (socket.readyState !== WebSocket.OPEN) return false;
-    socket.send(JSON.stringify(message));
+    if (!this.#isListening()) return false;
+    this.socket.send(JSON.stringify(message));
     return true;
+  }
+
+  #acknowledge(seq, rejected) {
+    this.#unsyncedBytes = 0;
+    if (rejected.length > 0) this.send({ type: 'ack', seq, rejected });
+    else if (this.#isListening())
+      writeShortText(this.stream, `{"type":"ack","seq":${seq},"rejected":[]}`);
   }
 
   #refuse(problem, seq) {
@@ -54,12 +75,19 @@ export class GatewayConnection {
     this.send({ type: 'error', error, seq: Number.isInteger(seq) ? seq : undefined });
   }
 
+  /** Counts a frame of any kind. Returns false, and closes the socket, if it is one too many. */
+  #hear(now) {
+    this.heard = true;
+    if (!isFlooding(this.site, now)) return true;
+    this.close(CLOSE.flooding);
+    return false;
+  }
+
   #receive(data) {
     const { site, context } = this;
     if (site.gateway !== this || !context.ingest.holds(site)) return;
     const now = context.clock.now();
-    this.heard = true;
-    if (isFlooding(site, now)) return this.close(CLOSE.flooding);
+    if (!this.#hear(now)) return;
 
     let message;
     try {
@@ -96,10 +124,7 @@ export class GatewayConnection {
 
   #takeReports({ seq, reports }, now) {
     const rejected = takeReports(this.site, reports, now);
-    this.site.commits.whenSynced(() => {
-      this.#unsyncedBytes = 0;
-      this.send({ type: 'ack', seq, rejected });
-    });
+    this.site.commits.whenSynced(() => this.#acknowledge(seq, rejected));
     return null;
   }
 

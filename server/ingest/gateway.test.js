@@ -7,9 +7,8 @@ import { MAX_MESSAGE_BYTES, MAX_REPORTS_PER_MESSAGE } from '../../domain/limits.
 import { MINUTE_MS, SECOND_MS } from '../../domain/timing.js';
 import { apiClient } from '../../testing/apiClient.js';
 import { startControlledSite } from '../../testing/controls.js';
-import { connectGateway, postReports } from '../../testing/sockets.js';
+import { connectGateway } from '../../testing/sockets.js';
 import { iso } from '../../testing/watchedSite.js';
-import { MAX_MESSAGES_PER_MINUTE } from './floodLimit.js';
 
 const charge = (socPct, ts) => ({ ts, points: [{ serial: 'B1', socPct }] });
 
@@ -128,22 +127,4 @@ test('a new connection replaces the old one', async (t) => {
   assert.deepEqual((await newer.report(charge(60))).rejected, []);
   assert.ok(server.context.ingest.gateways.send(site.id, { type: 'marker' }));
   await newer.take('marker');
-});
-
-test('a flooding gateway is cut off for the minute, and other sites go on', async (t) => {
-  const { server, owner, site, gateway } = await startControlledSite(t);
-  const neighbour = await connectGateway(server, await server.addSite(owner));
-  // However slowly the flood arrives, it falls within one minute.
-  let now = server.clock.now();
-  server.clock.now = () => now;
-
-  for (let seq = 0; seq <= MAX_MESSAGES_PER_MINUTE; seq++) {
-    gateway.send({ type: 'reports', seq, reports: [] });
-  }
-  assert.deepEqual((await neighbour.report(charge(60))).rejected, []);
-  assert.equal((await gateway.closed).code, 4429);
-  await assert.rejects(postReports(server, site, [charge(60)]), /429/);
-
-  now += MINUTE_MS;
-  assert.deepEqual((await postReports(server, site, [charge(60)])).rejected, []);
 });

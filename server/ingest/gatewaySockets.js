@@ -14,7 +14,7 @@ export function createGatewaySockets(context) {
     async upgrade(request, socket, head) {
       const site = await context.ingest.siteForKey(bearerToken(request.headers));
       server.handleUpgrade(request, socket, head, (webSocket) => {
-        const connection = new GatewayConnection(context, site, webSocket);
+        const connection = new GatewayConnection(context, site, webSocket, socket);
         connections.add(connection);
         webSocket.on('close', () => connections.delete(connection));
         if (!context.ingest.holds(site)) connection.close(CLOSE.unavailable);

@@ -3,9 +3,10 @@ import { findSessionUser } from '../accounts/sessions.js';
 import { isId } from '../http/access.js';
 import { isoTime } from '../http/isoTime.js';
 import { CLOSE } from '../http/sockets.js';
+import { isFlooding, newFloodWindow } from '../ingest/floodLimit.js';
 
 const AUTH_TIMEOUT_MS = 10_000;
-const MAX_UNREAD_BYTES = 8 * 1024 * 1024;
+export const MAX_UNREAD_BYTES = 8 * 1024 * 1024;
 const MAX_SOCKETS_PER_USER = 2000;
 
 function tokenOf(data) {
@@ -26,6 +27,7 @@ export class Viewer {
   siteIds = new Set();
   lastSentAt = 0;
   sessionExpiresAt = Infinity;
+  floodWindow = newFloodWindow();
 
   #token = null;
   #checks = Promise.resolve();
@@ -42,13 +44,21 @@ export class Viewer {
       clearTimeout(timeout);
       this.#signIn(tokenOf(data)).catch(() => this.close(CLOSE.unavailable));
     });
-    socket.on('pong', () => (this.heard = true));
-    socket.on('close', () => viewers.remove(this));
+    for (const frame of ['message', 'ping', 'pong']) socket.on(frame, () => this.#hear());
+    socket.on('close', () => {
+      clearTimeout(timeout);
+      viewers.remove(this);
+    });
     socket.on('error', () => {});
   }
 
   get #isOpen() {
     return this.socket.readyState === WebSocket.OPEN;
+  }
+
+  #hear() {
+    this.heard = true;
+    if (isFlooding(this, this.context.clock.now())) this.close(CLOSE.flooding);
   }
 
   #findUser() {

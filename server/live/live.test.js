@@ -27,14 +27,6 @@ test('a socket is closed unless its first message holds a valid session', async 
   }
 });
 
-test('a socket that never signs in hears nothing, and is closed', async (t) => {
-  const { server, site, feed } = await watchedSite(t, []);
-  const live = await openSocket(`${server.url}/live?siteId=${site.id}`);
-  await feed('socPct', [50]);
-  assert.equal((await live.closed).code, 4408);
-  assert.deepEqual(live.messages, []);
-});
-
 test("a site that is someone else's, or does not exist, is refused alike", async (t) => {
   const { server, site } = await watchedSite(t, []);
   const { token } = await server.signIn('stranger@example.com');

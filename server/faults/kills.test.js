@@ -2,16 +2,17 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
-import { PROGRAM, runNode } from '../../testing/gatewayProcess.js';
 import { storedTimes } from '../../testing/installation.js';
 import { resendingGateway } from '../../testing/resendingGateway.js';
 import { startTestServer } from '../../testing/server.js';
-import { waitFor } from '../../testing/waitFor.js';
+import { freePort, startServingProcess } from '../../testing/servingProcess.js';
+import { readConfig } from '../config.js';
+import { openDatabase } from '../db/open.js';
 
 const onPostgres = { skip: !process.env.TEST_DATABASE_URL && 'TEST_DATABASE_URL is not set' };
+const onSqlite = { skip: Boolean(process.env.TEST_DATABASE_URL) && 'it is for SQLite' };
 
-// Each kill costs the start of a process. Set KILLS for a longer run.
-const KILLS = Number(process.env.KILLS ?? 12);
+const KILLS = 50;
 const SITES = 6;
 const [LOW_PCT, GOOD_PCT] = [18, 25];
 
@@ -21,8 +22,8 @@ const RUN_LENGTH = 13;
 const socPctAt = (index) => (Math.floor(index / RUN_LENGTH) % 2 ? LOW_PCT : GOOD_PCT);
 
 /** A stopped server whose storage holds some sites. It comes back only to read the outcome. */
-async function prepare(t, options) {
-  const server = await startTestServer(t, options);
+async function prepare(t) {
+  const server = await startTestServer(t);
   const owner = await server.signIn();
   const sites = [];
   while (sites.length < SITES) sites.push(await server.addSite(owner));
@@ -31,11 +32,7 @@ async function prepare(t, options) {
   return { server, sites };
 }
 
-async function serve(t, { env }) {
-  const run = runNode(t, [PROGRAM, 'serve'], env);
-  const [, url] = await waitFor(() => run.output.match(/ready at (\S+)\n/));
-  return Object.assign(run, { url });
-}
+const serve = async (t, { env }) => startServingProcess(t, { ...env, PORT: await freePort() });
 
 const allAcknowledged = (gateways, count) =>
   Promise.all(gateways.map((gateway) => gateway.acknowledged(count)));
@@ -73,24 +70,47 @@ async function assertNothingLostOrDoubled(t, server, gateways) {
   t.diagnostic(`${reportCount} reports and ${alertCount} alerts, each stored once`);
 }
 
-test(`a SQLite server that is killed ${KILLS} times loses and doubles nothing`, async (t) => {
-  const { server, sites } = await prepare(t, { sqlite: true });
-  let url = null;
-  const gateways = sites.map((site) => resendingGateway(t, site, () => url, socPctAt));
+test(
+  `a SQLite server that is killed ${KILLS} times loses and doubles nothing`,
+  onSqlite,
+  async (t) => {
+    const { server, sites } = await prepare(t);
+    let url = null;
+    const gateways = sites.map((site) => resendingGateway(t, site, () => url, socPctAt));
 
-  for (const lifeMs of fc.sample(fc.noBias(fc.nat(600)), { seed: 1, numRuns: KILLS })) {
-    const doomed = await serve(t, server);
-    url = doomed.url;
-    await gateways[0].acknowledged(1);
-    await sleep(lifeMs);
-    url = null;
-    await doomed.kill('SIGKILL');
-  }
-  const last = await serve(t, server);
-  url = last.url;
-  await allAcknowledged(gateways, 10);
+    for (const lifeMs of fc.sample(fc.noBias(fc.nat(600)), { seed: 1, numRuns: KILLS })) {
+      const doomed = await serve(t, server);
+      url = doomed.url;
+      await gateways[0].acknowledged(1);
+      await sleep(lifeMs);
+      url = null;
+      await doomed.kill('SIGKILL');
+    }
+    const last = await serve(t, server);
+    url = last.url;
+    await allAcknowledged(gateways, 10);
+    await finishAll(gateways);
+    assert.equal(await last.kill('SIGTERM'), 0, last.output);
+    await assertNothingLostOrDoubled(t, server, gateways);
+  },
+);
+
+test('SIGTERM under load seals what was acknowledged, and exits with 0', async (t) => {
+  const { server, sites } = await prepare(t);
+  let running = await serve(t, server);
+  const gateways = sites.map((site) => resendingGateway(t, site, () => running.url, socPctAt));
+  await allAcknowledged(gateways, 20);
+  assert.equal(await running.kill('SIGTERM'), 0, running.output);
+  assert.doesNotMatch(running.output, /ERROR/);
+
+  const db = await openDatabase(readConfig(server.env));
+  const journalled = await db.selectFrom('journal').select('seq').execute();
+  await db.destroy();
+  assert.deepEqual(journalled, []);
+
+  running = await serve(t, server);
   await finishAll(gateways);
-  assert.equal(await last.kill('SIGTERM'), 0, last.output);
+  await running.kill('SIGTERM');
   await assertNothingLostOrDoubled(t, server, gateways);
 });
 
