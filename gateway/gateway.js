@@ -4,6 +4,8 @@ import { spoolFileFor, strandedSpools } from './uplink/spoolFolder.js';
 import { startUplink } from './uplink/uplink.js';
 
 const NOTABLE_BACKLOG = 12;
+// Another gateway that is starting holds this spool for a moment, to see whether it is stranded.
+const SPOOL_WAIT_MS = 2000;
 const SILENT = { info() {}, warn() {} };
 
 function setAside(reports, file, log) {
@@ -29,13 +31,13 @@ function logBacklogs(uplink, spool, log) {
  * Runs a source until `stop()`. `finished` rejects if the gateway cannot go on, as with a refused
  * key. With neither `spoolFolder` nor `spoolFile`, the spool is in memory and ends with the process.
  *
- * A source has `commands`, `carryOut(command)` and `start({uplink, log, applied, fail})`, which
- * returns a function that stops it. `applied` lists the commands carried out in earlier runs.
+ * A source has `commands`, `carryOut(command)` and `start({uplink, spool, log, applied, fail})`,
+ * which returns a function that stops it. `applied` lists the commands carried out in earlier runs.
  * It may have `onRejected(reports)`; otherwise those are logged and copied to a file.
  */
 export function startGateway(source, { spoolFolder, spoolFile, log = SILENT, ...options }) {
   const file = spoolFile ?? (spoolFolder && spoolFileFor(spoolFolder, options.server, options.key));
-  const spool = openSpool(file ?? ':memory:');
+  const spool = openSpool(file ?? ':memory:', { waitMs: SPOOL_WAIT_MS });
   if (file) log.info(`Unsent reports wait in ${file}: ${spool.waiting} now.`);
   for (const other of file ? strandedSpools(file) : []) {
     log.warn(
@@ -56,7 +58,7 @@ export function startGateway(source, { spoolFolder, spoolFile, log = SILENT, ...
   const ended = new Promise((resolve, reject) => ([stop, fail] = [resolve, reject]));
   uplink.on('failed', fail);
   const applied = spool.results().filter(({ error }) => error === null);
-  const stopSource = source.start({ uplink, log, applied, fail });
+  const stopSource = source.start({ uplink, spool, log, applied, fail });
   const finished = ended.finally(async () => {
     uplink.stop();
     await stopSource();

@@ -1,34 +1,11 @@
 import { once } from 'node:events';
 import { startGateway } from './gateway.js';
+import { equipmentFor } from './replay/equipment.js';
 import { createPacer } from './replay/pacing.js';
 
-const READ_AHEAD_ROWS = 4000;
+const READ_AHEAD_ROWS = 5000;
+const ROWS_PER_WRITE = 250;
 const FIRST_ATTEMPTS = 4;
-
-const DEVICE_FIELDS = {
-  inverter: ['pvKw', 'loadKw', 'gridKw'],
-  battery: ['batteryKw', 'socPct', 'tempC', 'voltageV', 'currentA'],
-  generator: ['genKw'],
-};
-
-/** A recording has no devices, so its columns are shared among those that would measure them. */
-function equipmentFor(recordedFields) {
-  const groups = Object.entries(DEVICE_FIELDS)
-    .map(([kind, fields]) => ({
-      kind,
-      serial: `REPLAY-${kind.toUpperCase()}`,
-      fields: fields.filter((field) => recordedFields.includes(field)),
-    }))
-    .filter(({ fields }) => fields.length > 0);
-  return {
-    devices: groups.map(({ serial, kind }) => ({ serial, kind, model: `Recorded ${kind}` })),
-    pointsOf: (values) =>
-      groups.map(({ serial, fields }) => ({
-        serial,
-        ...Object.fromEntries(fields.map((field) => [field, values[field]])),
-      })),
-  };
-}
 
 /**
  * Sends a recording from openRecording, as backlog or `live`, and resolves once the server has
@@ -37,8 +14,8 @@ function equipmentFor(recordedFields) {
  */
 export async function replay(recording, { live, speed = 1, onProblem, onProgress, ...options }) {
   const { devices, pointsOf } = equipmentFor(recording.fields);
-  const lines = new Map();
-  const tally = { rows: 0, problems: 0, outOfOrder: 0 };
+  const lineOfReport = new Map();
+  const tally = { rows: 0, problems: 0, outOfOrder: 0, repeatedTimes: 0 };
   const cancel = new AbortController();
   const { signal } = cancel;
 
@@ -47,42 +24,76 @@ export async function replay(recording, { live, speed = 1, onProblem, onProgress
     onProblem?.(line, cause);
   }
 
+  /** The readable rows, counting every row and each that the server will not judge. */
+  async function* soundRows() {
+    let newestTs = -Infinity;
+    for await (const row of recording.rows()) {
+      signal.throwIfAborted();
+      tally.rows += 1;
+      if (row.problem) {
+        noteProblem(row.line, row.problem);
+        continue;
+      }
+      if (row.ts === newestTs) tally.repeatedTimes += 1;
+      else if (row.ts < newestTs) tally.outOfOrder += 1;
+      else if (row.ts <= Date.now()) newestTs = row.ts;
+      yield row;
+    }
+  }
+
   async function drainTo(uplink, waiting) {
     while (gateway.waiting > waiting) await once(uplink, 'progress', { signal });
-    // Only the newest rows can still be rejected.
-    for (const id of lines.keys())
-      if (lines.size > gateway.waiting + READ_AHEAD_ROWS) lines.delete(id);
+  }
+
+  async function playLive(uplink) {
+    let line;
+    const send = (values) => lineOfReport.set(uplink.report(pointsOf(values)), line);
+    const pace = createPacer({ speed, send, signal });
+    for await (const row of soundRows()) {
+      line = row.line;
+      await pace(row);
+      await drainTo(uplink, READ_AHEAD_ROWS);
+    }
+  }
+
+  async function playAsHistory(uplink) {
+    let reports = [];
+    function write() {
+      uplink.reportDated(reports)?.forEach((id, at) => lineOfReport.set(id, reports[at].line));
+      reports = [];
+    }
+    for await (const { line, ts, values } of soundRows()) {
+      if (reports.push({ line, ts, points: pointsOf(values) }) < ROWS_PER_WRITE) continue;
+      write();
+      await drainTo(uplink, READ_AHEAD_ROWS);
+    }
+    write();
+  }
+
+  function noteProgress(spool) {
+    const oldestId = spool.oldestId();
+    for (const id of lineOfReport.keys()) {
+      if (id >= oldestId) break;
+      lineOfReport.delete(id);
+    }
+    onProgress?.(Math.max(0, tally.rows - spool.waiting));
   }
 
   async function play(uplink) {
     uplink.setDevices(devices);
     await once(uplink, 'welcome', { signal });
-    uplink.on('progress', () => onProgress?.(Math.max(0, tally.rows - gateway.waiting)));
-    let line;
-    const send = (values) => lines.set(uplink.report(pointsOf(values)), line);
-    const pace = createPacer({ speed, send, signal });
-    let newestTs = -Infinity;
-    for await (const row of recording.rows()) {
-      signal.throwIfAborted();
-      line = row.line;
-      if (row.problem) noteProblem(line, row.problem);
-      else if (live) await pace(row);
-      else lines.set(uplink.reportAt(row.ts, pointsOf(row.values)), line);
-      tally.rows += 1;
-      if (row.ts < newestTs) tally.outOfOrder += 1;
-      else if (row.ts <= Date.now()) newestTs = row.ts;
-      if (gateway.waiting > READ_AHEAD_ROWS) await drainTo(uplink, READ_AHEAD_ROWS / 2);
-    }
+    await (live ? playLive : playAsHistory)(uplink);
     await drainTo(uplink, 0);
   }
 
-  function start({ uplink, fail }) {
+  function start({ uplink, spool, fail }) {
     let attempts = 0;
     const giveUp = (reason) => {
       if (++attempts === FIRST_ATTEMPTS)
         fail(new Error(`Cannot reach ${options.server}: ${reason}.`));
     };
     uplink.on('lost', giveUp).once('welcome', () => uplink.off('lost', giveUp));
+    uplink.on('progress', () => noteProgress(spool));
     play(uplink).then(() => gateway.stop(), fail);
     return () => cancel.abort();
   }
@@ -94,7 +105,7 @@ export async function replay(recording, { live, speed = 1, onProblem, onProgress
         throw new Error('This site is a replayed recording, which cannot be controlled.');
       },
       onRejected: (reports) =>
-        reports.forEach(({ id, reason }) => noteProblem(lines.get(id), reason)),
+        reports.forEach(({ id, reason }) => noteProblem(lineOfReport.get(id), reason)),
       start,
     },
     options,

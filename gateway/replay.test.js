@@ -66,6 +66,17 @@ test('rows that cannot be stored are named, and the rest still raise their alert
   assert.equal((await owner.get(`/sites/${site.id}`)).latest, null);
 });
 
+test('a long file says which rows repeat a time, and which line was refused', async (t) => {
+  const { replay } = await setUp(t);
+  const start = Date.UTC(2025, 5, 1);
+  const rows = Array.from({ length: 6000 }, (_, number) => `${start + number * 5000},50`);
+  const gateway = replay([...rows, rows.at(-1), '2999-01-01T00:00Z,5']);
+  assert.equal(await gateway.exited, 1);
+  assert.match(gateway.output, /^1 row\(s\) repeat the time/m);
+  assert.match(gateway.output, /line 6003: its time is in the future/);
+  assert.match(gateway.output, /acknowledged 6001 of 6002 rows/);
+});
+
 test('--live plays an old recording as the present', async (t) => {
   const { owner, site, alerts, replay } = await setUp(t);
   const rows = ['2025-06-01T10:00Z,25', '2025-06-01T10:01Z,19', '2025-06-01T10:02Z,18'];

@@ -19,11 +19,19 @@ const READINGS = new Map([
   ...plain('currentA', 'a', 'currenta', 'current'),
 ]);
 
+const UNIT_WORDS = { '%': ['pct', 'percent'], '°c': ['degc'] };
+
 const TIME_HEADINGS = ['ts', 'timestamp', 'datetime', 'date', 'time'];
+
+const simplified = (text) =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^a-z0-9]/g, '');
 
 /** The layout that these cells give if they are a header, or null. */
 export function readHeader(cells) {
-  const names = cells.map((cell) => cell.toLowerCase().replace(/[^a-z0-9]/g, ''));
+  const names = cells.map(simplified);
   const found = TIME_HEADINGS.filter((name) => names.includes(name));
   const timeNames = found[0] === 'date' ? found : found.slice(0, 1);
   const timeIndexes = timeNames.map((name) => names.indexOf(name));
@@ -40,4 +48,18 @@ export function readHeader(cells) {
     width: cells.findLastIndex(Boolean) + 1,
     ignored: cells.filter((cell, index) => cell && !used.includes(index)),
   };
+}
+
+/** Whether the row under a header only names units. Throws if one contradicts its heading. */
+export function namesUnits(cells, { readings }, where) {
+  if (cells.some((cell) => /\d/.test(cell))) return false;
+  for (const { index, heading, unit } of readings) {
+    const named = simplified(cells[index] ?? '');
+    if (['', simplified(unit), ...(UNIT_WORDS[unit] ?? [])].includes(named)) continue;
+    throw new Error(
+      `${where} gives "${cells[index]}" as the unit of ${heading}. ` +
+        'Make the heading name the true unit, and delete this row.',
+    );
+  }
+  return true;
 }

@@ -1,40 +1,14 @@
-import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import { createInterface } from 'node:readline';
-import { parse } from 'csv-parse/sync';
 import { FIELDS } from '../../domain/readings.js';
-import { readHeader } from './columns.js';
+import { namesUnits, readHeader } from './columns.js';
+import { cellsOf, linesOf } from './lines.js';
 import { decimalMarkIn, isUnknown, readNumber } from './numbers.js';
 import { RowProblem } from './problems.js';
 import { createTimeReader, dateOrderIn } from './times.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_LINES = 50;
-
-// One line is one row, so that a stray quote cannot swallow the rows after it.
-async function* linesOf(file) {
-  const input = createReadStream(file, 'utf8');
-  try {
-    let line = 0;
-    for await (const text of createInterface({ input, crlfDelay: Infinity })) {
-      yield { line: ++line, text };
-    }
-  } finally {
-    input.destroy();
-  }
-}
-
-/** A line's cells, or null if its quotes do not pair up. */
-function cellsOf(text, delimiter) {
-  try {
-    const [cells] = text.includes('"')
-      ? parse(text, { delimiter, bom: true, relax_quotes: true, trim: delimiter !== '\t' })
-      : [text.split(delimiter)];
-    return cells.map((cell) => cell.trim());
-  } catch {
-    return null;
-  }
-}
+const SUMMARY = /^((grand )?totals?|sum|average|mean|min|max):?$/i;
 
 async function findHeader(file) {
   for await (const { line, text } of linesOf(file)) {
@@ -50,13 +24,19 @@ async function findHeader(file) {
   );
 }
 
+/** Whether a row is blank, the header again, or a spreadsheet's total. */
+const holdsNoReadings = (cells, header) =>
+  cells.every((cell) => cell === '') ||
+  cells.every((cell, index) => cell === header.cells[index]) ||
+  SUMMARY.test(cells[0]);
+
 async function* rowsOf(file, header) {
   for await (const { line, text } of linesOf(file)) {
     if (line <= header.line || text.startsWith('#')) continue;
     const cells = cellsOf(text, header.delimiter);
-    const isBlank = cells?.every((cell) => cell === '');
-    const repeatsHeader = cells?.every((cell, index) => cell === header.cells[index]);
-    if (!isBlank && !repeatsHeader) yield { line, cells };
+    if (line === header.line + 1 && cells && namesUnits(cells, header, `${file} line ${line}`))
+      continue;
+    if (!cells || !holdsNoReadings(cells, header)) yield { line, cells };
   }
 }
 

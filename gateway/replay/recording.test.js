@@ -3,7 +3,6 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { scratchFolder } from '../../testing/gatewayProcess.js';
-import { createPacer } from './pacing.js';
 import { openRecording } from './recording.js';
 
 const TS = '2025-06-13T14:30:00.000Z';
@@ -32,6 +31,7 @@ test('a file reads the same however it was saved', async (t) => {
     `soc_pct\tnote\tts\tpv_w\r 54.5 \tok\t${TS}\t1,250.0\r`,
     `ts,pvKw,socPct,\n# comment\nts,pvKw,socPct,\n${TS},"1,25",5.45e1`,
     `Date,Time,pvKw,socPct\n13/06/2025,15:30,+1.25,54.5`,
+    `ts,pvKw,socPct\nUTC,[kW],%\n${TS},１．２５,54.5\nTotal,1.25,`,
   ];
   for (const form of forms) {
     assert.deepEqual(await read(t, form, LONDON), [{ ts: TS, pvKw: 1.25, socPct: 54.5 }], form);
@@ -46,6 +46,30 @@ test('times may be spelt in many ways', async (t) => {
     ...['2025-06-13T14:30:00.000000Z', '2025-06-13 14:30:00+00', '1749825000', '1749825000000'],
   ];
   for (const time of spellings) assert.deepEqual(await readTimes(t, [time], LONDON), [TS], time);
+});
+
+test('midnight and noon are read on either clock, and a time that no clock shows is refused', async (t) => {
+  const at = async (...clocks) =>
+    readTimes(
+      t,
+      clocks.map((clock) => `2025-06-13 ${clock}`),
+      { timezone: 'UTC' },
+    );
+  assert.deepEqual(await at('12:05 AM', '12:05 pm', '0:00:01,5', '24:00'), [
+    '2025-06-13T00:05:00.000Z',
+    '2025-06-13T12:05:00.000Z',
+    '2025-06-13T00:00:01.500Z',
+    '2025-06-14T00:00:00.000Z',
+  ]);
+  for (const row of await at('24:01', '13:00 PM', '0:30 AM', '10:60', '10:00:60')) {
+    assert.match(row, /is not a date and time/);
+  }
+});
+
+test("a spreadsheet's ways to write a negative number", async (t) => {
+  for (const cell of ['(0,5)', '0,5-', '−0,5 kW']) {
+    assert.equal((await read(t, `ts;gridKw\n${TS};${cell}`))[0].gridKw, -0.5, cell);
+  }
 });
 
 test('no value is unknown, never 0', async (t) => {
@@ -99,18 +123,5 @@ test('a file that is no recording says what one needs', async (t) => {
   await assert.rejects(read(t, 'a,b\n1,2'), /no header row.*ts column/);
   await assert.rejects(read(t, 'ts,socPct\n'), /no rows/);
   await assert.rejects(read(t, 'ts,socPct,SOC\n'), /two columns give socPct/);
-});
-
-test('live play holds a row until the next, but not a glitch or a real gap', async () => {
-  const sent = [];
-  const pace = createPacer({ speed: 300, intervalMs: 10, send: ({ socPct }) => sent.push(socPct) });
-  for (const [minute, socPct] of [
-    [0, 64],
-    [2, 0],
-    [4, 63],
-    [20, 50],
-  ]) {
-    await pace({ ts: minute * 60_000, values: { socPct } });
-  }
-  assert.match(sent.map(String).join(' '), /^64( 64)+ 0( null)+ 63 50$/);
+  await assert.rejects(read(t, `ts,pvKw\n,W\n${TS},900`), /line 2 gives "W" as the unit of pvKw/);
 });

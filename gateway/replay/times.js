@@ -6,10 +6,9 @@ const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
 
 const PARTS =
   /^(?<date>.+?)(?:T|,?\s+)(?<clock>\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)?(?:\s*[ap]m)?)\s*(?<zone>Z|UTC|GMT|(?:UTC|GMT)?[-+]\d\d(?::?\d\d)?)?$/i;
+const CLOCK = /^(\d+):([0-5]\d)(?::([0-5]\d(?:[.,]\d+)?))?\s*(?:([ap])m)?$/i;
 const YEAR_LAST = /^(\d{1,2})([-/.])(\d{1,2})\2(?:\d\d){1,2}$/;
 
-const CLOCKS = ['HH:mm:ss', 'H:mm:ss', 'HH:mm:ss.SSSSSSSSS', 'H:mm:ss.SSSSSSSSS', 'HH:mm', 'H:mm'];
-const TWELVE_HOUR_CLOCKS = ['h:mm:ssa', 'hh:mm:ssa', 'h:mma', 'hh:mma'];
 const SPELT_DATES = ['D MMM', 'MMM D', 'D MMMM', 'MMMM D', 'ddd D MMM', 'ddd MMM D'];
 const DATES = ['YYYY M D', ...SPELT_DATES.map((date) => `${date} YYYY`), 'D MMM YY'];
 const ORDERED_DATES = { dmy: ['D M YYYY', 'D M YY'], mdy: ['M D YYYY', 'M D YY'] };
@@ -21,13 +20,14 @@ export function dateOrderIn(text) {
   return second > 12 ? 'mdy' : undefined;
 }
 
-/** The value of the first format that fits, or NaN. */
-function parseAs(text, formats) {
-  for (const format of formats) {
-    const parsed = moment.utc(text, format, true);
-    if (parsed.isValid()) return parsed.valueOf();
-  }
-  return NaN;
+/** Milliseconds since midnight, or NaN. Plain arithmetic, since this runs for every row. */
+function readClock(clock) {
+  const [, hour, minute, second = '0', half] = clock.match(CLOCK) ?? [];
+  const hours = half ? (hour % 12) + (/p/i.test(half) ? 12 : 0) : Number(hour);
+  const ms =
+    hours * HOUR_MS + minute * MINUTE_MS + Math.round(second.replace(',', '.') * SECOND_MS);
+  const exists = half ? hour >= 1 && hour <= 12 : ms <= DAY_MS;
+  return exists ? ms : NaN;
 }
 
 /** Reads the times of one file, in its order. Gives ms, or throws a RowProblem. */
@@ -36,9 +36,11 @@ export function createTimeReader({ timezone, dateOrder }) {
   if (timezone && !zone) {
     throw new Error(`Unknown time zone "${timezone}". Use a name like Europe/London.`);
   }
+  const dates = new Map();
   let previous = null;
 
   function readDate(date, text) {
+    if (dates.has(date)) return dates.get(date);
     const isYearLast = YEAR_LAST.test(date);
     if (isYearLast && !dateOrder) {
       throw new RowProblem(
@@ -47,16 +49,9 @@ export function createTimeReader({ timezone, dateOrder }) {
       );
     }
     const words = date.replace(/[-/.,\s]+/g, ' ').replace(/\b0(\d)\b/g, '$1');
-    return parseAs(words, isYearLast ? ORDERED_DATES[dateOrder] : DATES);
-  }
-
-  function readClock(clock) {
-    const formats = /m$/i.test(clock) ? TWELVE_HOUR_CLOCKS : CLOCKS;
-    const text = `1970-01-01 ${clock.replace(',', '.').replace(/\s/g, '')}`;
-    return parseAs(
-      text,
-      formats.map((format) => `YYYY-MM-DD ${format}`),
-    );
+    const formats = isYearLast ? ORDERED_DATES[dateOrder] : DATES;
+    dates.set(date, moment.utc(words, formats, true).valueOf());
+    return dates.get(date);
   }
 
   function fromLocal(wallMs, text) {
@@ -66,8 +61,9 @@ export function createTimeReader({ timezone, dateOrder }) {
         { needsOption: true },
       );
     }
-    const offsets = new Set([wallMs - DAY_MS, wallMs + DAY_MS].map((ts) => zone.utcOffset(ts)));
-    const [first, second] = [...offsets]
+    const offsets = [zone.utcOffset(wallMs - DAY_MS), zone.utcOffset(wallMs + DAY_MS)];
+    if (offsets[0] === offsets[1]) return wallMs + offsets[0] * MINUTE_MS;
+    const [first, second] = offsets
       .map((offset) => wallMs + offset * MINUTE_MS)
       .filter((ts) => ts - zone.utcOffset(ts) * MINUTE_MS === wallMs);
     if (first === undefined) throw new RowProblem(`the clocks in ${timezone} skipped "${text}"`);

@@ -21,7 +21,7 @@ export function createCommandLog({ spool, now, carryOut }) {
     answers: () => spool.results().map(answerOf),
 
     answer(command) {
-      const earlier = spool.results().find(({ id }) => id === command.id);
+      const earlier = spool.resultOf(command.id);
       if (earlier) return answerOf(earlier);
       const error = attempt(command);
       spool.saveResult(command, error);

@@ -1,9 +1,19 @@
 import { MAX_REPORTS_PER_MESSAGE } from '../../domain/limits.js';
-import { EARLIEST_TS, LIVE_WINDOW_MS } from '../../domain/timing.js';
+import { EARLIEST_TS, LIVE_WINDOW_MS, SECOND_MS } from '../../domain/timing.js';
 
-// Small enough that a slow mobile link gets a message through between pings.
-const BATCH_BYTES = 64 * 1024;
-const MAX_UNACKNOWLEDGED = 4;
+// A slow mobile link must get a batch through before the connection counts as silent, but the
+// server takes about one batch a commit. So batches grow only while they are answered promptly.
+const SMALL_BATCH_BYTES = 32 * 1024;
+const LARGE_BATCH_BYTES = 256 * 1024;
+const PROMPT_MS = SECOND_MS;
+const MAX_UNACKNOWLEDGED = 3;
+
+// Never sent: the server would date such a report on arrival, and show an old value as live.
+function timeFault(ts, now) {
+  if (ts === null) return "its time is unknown: the gateway's clock was wrong until it rebooted";
+  if (ts < EARLIEST_TS) return 'its time is before 2015';
+  return ts > now + LIVE_WINDOW_MS ? 'its time is in the future' : null;
+}
 
 /**
  * Sends the spool over one connection, oldest first. A report leaves the spool only when it is
@@ -11,38 +21,37 @@ const MAX_UNACKNOWLEDGED = 4;
  */
 export function createOutbox({ spool, now, send, onRejected }) {
   const unacknowledged = new Map();
+  let batchBytes = SMALL_BATCH_BYTES;
   let sentUpTo = 0;
   let lastSeq = 0;
 
-  // Never sent: the server would date such a report on arrival, and show an old value as live.
-  function timeFault({ ts }) {
-    if (ts === null) return "its time is unknown: the gateway's clock was wrong until it rebooted";
-    if (ts < EARLIEST_TS) return 'its time is before 2015';
-    return ts > now() + LIVE_WINDOW_MS ? 'its time is in the future' : null;
-  }
-
-  /** The next run of reports that are all sound, or all faulty. */
+  /** The next run of reports that are all sound, or that all have the same fault. */
   function nextBatch() {
-    const rows = [];
-    let bytes = 0;
-    for (const row of spool.after(sentUpTo)) {
-      row.reason = timeFault(row);
-      if (rows.length > 0 && !row.reason !== !rows[0].reason) break;
-      rows.push(row);
-      bytes += row.points.length;
-      if (bytes >= BATCH_BYTES || rows.length === MAX_REPORTS_PER_MESSAGE) break;
+    const batch = { reports: [], bytes: 0, sentAt: now() };
+    for (const { id, ts, points } of spool.from(sentUpTo + 1)) {
+      const fault = timeFault(ts, batch.sentAt);
+      if (batch.reports.length === 0) Object.assign(batch, { firstId: id, fault });
+      else if (fault !== batch.fault) break;
+      batch.lastId = id;
+      batch.bytes += points.length;
+      batch.reports.push(fault ?? `{"ts":"${new Date(ts).toISOString()}","points":${points}}`);
+      if (batch.bytes >= batchBytes || batch.reports.length === MAX_REPORTS_PER_MESSAGE) break;
     }
-    return rows;
+    return batch;
   }
 
-  function finish(rows, rejected) {
-    if (rejected.length > 0) onRejected(rejected);
-    spool.remove(rows[0].id, rows.at(-1).id);
-  }
+  // Read again in the rare case that they are needed, so that a backlog is not held in memory.
+  const rowsOf = ({ firstId, lastId }) => [...spool.from(firstId, lastId)];
 
-  function settle(seq, rejectedOf) {
-    const rows = unacknowledged.get(seq);
-    if (unacknowledged.delete(seq)) finish(rows, rejectedOf(rows));
+  const rejectAll = (batch, reason) => onRejected(rowsOf(batch).map((row) => ({ ...row, reason })));
+
+  function settle(seq, reject) {
+    const batch = unacknowledged.get(seq);
+    if (!unacknowledged.delete(seq)) return;
+    if (now() - batch.sentAt > PROMPT_MS) batchBytes = SMALL_BATCH_BYTES;
+    else if (batch.bytes >= batchBytes) batchBytes = Math.min(2 * batchBytes, LARGE_BATCH_BYTES);
+    reject(batch);
+    spool.remove(batch.firstId, batch.lastId);
   }
 
   return {
@@ -52,25 +61,26 @@ export function createOutbox({ spool, now, send, onRejected }) {
 
     fill() {
       while (unacknowledged.size < MAX_UNACKNOWLEDGED) {
-        const rows = nextBatch();
-        if (rows.length === 0) return;
-        sentUpTo = rows.at(-1).id;
-        if (rows[0].reason) {
-          finish(rows, rows);
-          continue;
+        const { reports, ...batch } = nextBatch();
+        if (reports.length === 0) return;
+        sentUpTo = batch.lastId;
+        if (batch.fault) {
+          rejectAll(batch, batch.fault);
+          spool.remove(batch.firstId, batch.lastId);
+        } else {
+          unacknowledged.set(++lastSeq, batch);
+          send(`{"type":"reports","seq":${lastSeq},"reports":[${reports}]}`);
         }
-        unacknowledged.set(++lastSeq, rows);
-        const reports = rows.map(
-          ({ ts, points }) => `{"ts":"${new Date(ts).toISOString()}","points":${points}}`,
-        );
-        send(`{"type":"reports","seq":${lastSeq},"reports":[${reports}]}`);
       }
     },
 
     acknowledge: ({ seq, rejected }) =>
-      settle(seq, (rows) => rejected.map(({ index, reason }) => ({ ...rows[index], reason }))),
+      settle(seq, (batch) => {
+        if (rejected.length === 0) return;
+        const rows = rowsOf(batch);
+        onRejected(rejected.map(({ index, reason }) => ({ ...rows[index], reason })));
+      }),
 
-    refuse: ({ seq, error }) =>
-      settle(seq, (rows) => rows.map((row) => ({ ...row, reason: error.message }))),
+    refuse: ({ seq, error }) => settle(seq, (batch) => rejectAll(batch, error.message)),
   };
 }

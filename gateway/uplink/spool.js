@@ -2,7 +2,10 @@ import Database from 'better-sqlite3';
 import { MAX_DEVICES_PER_SITE } from '../../domain/limits.js';
 
 const CACHE_KB = 2000;
-const RESULTS_KEPT = 20;
+const FREE_PAGES_KEPT = 256;
+// Far more commands than can be pending at once, since any pending one may be sent again.
+const RESULTS_KEPT = 1000;
+const RESULTS_REPEATED = 20;
 
 // A report with no epoch came with its own time, which is then in `uptime`.
 const SCHEMA = `
@@ -18,12 +21,16 @@ const SCHEMA = `
     kind text not null, payload text not null, error text
   );`;
 
+const IS_RECENT_OR_IN_FORCE = `(
+  position in (select position from results order by position desc limit ?)
+  or position in (select max(position) from results where error is null group by kind))`;
+
 /** Opens a spool's file for this process alone. The lock goes with the process, even on a kill. */
-function openExclusively(file) {
-  const db = new Database(file, { timeout: 0 });
+function openExclusively(file, waitMs) {
+  const db = new Database(file, { timeout: waitMs });
   try {
     db.pragma('locking_mode = exclusive');
-    db.pragma('auto_vacuum = full');
+    db.pragma('auto_vacuum = incremental');
     db.pragma('journal_mode = wal');
     db.pragma('synchronous = full');
     db.pragma(`cache_size = -${CACHE_KB}`);
@@ -37,8 +44,8 @@ function openExclusively(file) {
 }
 
 /** What a gateway must not forget: unacknowledged reports, its devices, and its answers to commands. */
-export function openSpool(file) {
-  const db = openExclusively(file);
+export function openSpool(file, { waitMs = 0 } = {}) {
+  const db = openExclusively(file, waitMs);
   const statements = new Map();
   const sql = (text) => statements.get(text) ?? statements.set(text, db.prepare(text)).get(text);
   let waiting = sql('select count(*) from reports').pluck().get();
@@ -47,6 +54,9 @@ export function openSpool(file) {
     get waiting() {
       return waiting;
     },
+
+    /** The id of the oldest report that is waiting, or Infinity. */
+    oldestId: () => sql('select min(id) from reports').pluck().get() ?? Infinity,
 
     transaction: (work) => db.transaction(work)(),
 
@@ -58,13 +68,20 @@ export function openSpool(file) {
     },
 
     /** Iterates over `{id, ts, points}`, oldest first. `points` is JSON; `ts` is null if unknowable. */
-    after: (id) =>
+    from: (firstId, lastId = Infinity) =>
       sql(`select reports.id, points, uptime + iif(epoch is null, 0, bootedAt) as ts
            from reports left join epochs on epochs.id = epoch
-           where reports.id > ? order by reports.id`).iterate(id),
+           where reports.id between ? and ? order by reports.id`).iterate(firstId, lastId),
 
     remove(firstId, lastId) {
+      // Not synced: if a power cut undoes it, the reports are sent again and the server ignores them.
+      db.exec('pragma synchronous = normal');
       waiting -= sql('delete from reports where id between ? and ?').run(firstId, lastId).changes;
+      db.exec('pragma synchronous = full');
+      // Shrinking the file any sooner would move reports that are about to be deleted.
+      if (waiting === 0 && sql('pragma freelist_count').pluck().get() > FREE_PAGES_KEPT) {
+        db.exec('pragma incremental_vacuum');
+      }
     },
 
     addEpoch({ bootId, bootedAt, settled }) {
@@ -77,11 +94,14 @@ export function openSpool(file) {
       sql('update epochs set bootedAt = ? where bootId = ? and not settled').run(bootedAt, bootId);
     },
 
-    unsettledEpochs: () =>
-      sql(`select epochs.id, bootId, bootedAt,
-             (select min(uptime) from reports where epoch = epochs.id) as firstUptime,
-             (select max(uptime) from reports where epoch = epochs.id) as lastUptime
-           from epochs where not settled`).all(),
+    unsettledEpochs: () => sql('select id, bootId, bootedAt from epochs where not settled').all(),
+
+    /** Maps each epoch that has reports to `{firstUptime, lastUptime}`. It reads the whole spool. */
+    epochSpans() {
+      const spans = sql(`select epoch, min(uptime) as firstUptime, max(uptime) as lastUptime
+                         from reports group by epoch`).all();
+      return new Map(spans.map(({ epoch, ...span }) => [epoch, span]));
+    },
 
     settleEpoch(id, bootedAt) {
       sql('update epochs set bootedAt = ?, settled = 1 where id = ?').run(bootedAt, id);
@@ -113,15 +133,16 @@ export function openSpool(file) {
         JSON.stringify(payload ?? null),
         error,
       );
-      sql(`delete from results
-           where position not in (select position from results order by position desc limit ?)
-             and position not in (select max(position) from results where error is null group by kind)
-          `).run(RESULTS_KEPT);
+      sql(`delete from results where not ${IS_RECENT_OR_IN_FORCE}`).run(RESULTS_KEPT);
     }),
 
+    resultOf: (id) => sql('select id, error from results where id = ?').get(id),
+
+    /** The last few answers and the newest success of each kind, oldest first. */
     results: () =>
-      sql('select id, kind, payload, error from results order by position')
-        .all()
+      sql(`select id, kind, payload, error from results
+           where ${IS_RECENT_OR_IN_FORCE} order by position`)
+        .all(RESULTS_REPEATED)
         .map((result) => ({ ...result, payload: JSON.parse(result.payload) })),
 
     close: () => db.close(),

@@ -53,12 +53,14 @@ export function createTimekeeper(spool, clock) {
       const wallErrorMs = agrees(byWall) ? 0 : byWall - measured;
       if (!epoch?.settled || !agrees(epoch.bootedAt)) begin(byWall - wallErrorMs, true);
 
-      for (const unsettled of spool.unsettledEpochs()) {
-        const thisBoot = unsettled.bootId === clock.bootId;
-        spool.settleEpoch(
-          unsettled.id,
-          thisBoot ? epoch.bootedAt : earlierBootedAt(unsettled, wallErrorMs),
-        );
+      let spans;
+      for (const { id, bootId, bootedAt } of spool.unsettledEpochs()) {
+        if (bootId === clock.bootId) {
+          spool.settleEpoch(id, epoch.bootedAt);
+        } else {
+          spans ??= spool.epochSpans();
+          spool.settleEpoch(id, earlierBootedAt({ bootedAt, ...spans.get(id) }, wallErrorMs));
+        }
       }
       return wallErrorMs;
     },

@@ -35,7 +35,7 @@ function machine() {
       trueTime += 5000;
     },
     meetServer: (serverErrorMs = 0) => time.settle(trueTime + serverErrorMs, 0),
-    errors: () => [...spool.after(0)].map(({ ts, points }) => ts && ts - Number(points)),
+    errors: () => [...spool.from(0)].map(({ ts, points }) => ts && ts - Number(points)),
   };
   return actions;
 }

@@ -129,15 +129,16 @@ export function startUplink({ server, key, spool, commands, carryOut, log, ...op
       }
     };
 
-  const append = guarded((stampOf, points) => {
-    const id = spool.append(stampOf(), points);
+  const append = guarded((spoolReports) => {
     // Reports added in one turn of the event loop travel together.
     nextFill ??= setImmediate(() => {
       nextFill = null;
       guarded(sendWaiting)();
     });
-    return id;
+    return spoolReports();
   });
+
+  const appendDated = ({ ts, points }) => spool.append({ epoch: null, uptime: ts }, points);
 
   const hellos = setInterval(guarded(sayHello), HELLO_EVERY_MS);
   const connection = keepConnected({
@@ -155,10 +156,10 @@ export function startUplink({ server, key, spool, commands, carryOut, log, ...op
 
   return Object.assign(events, {
     stop,
-    /** Spools what was read just now. */
-    report: (points) => append(time.stamp, points),
-    /** Spools a report that has its own time, in ms, and gives its id. */
-    reportAt: (ts, points) => append(() => ({ epoch: null, uptime: ts }), points),
+    /** Spools what was read just now, and gives its id. */
+    report: (points) => append(() => spool.append(time.stamp(), points)),
+    /** Spools `{ts, points}` that have their own times, in ms, and gives their ids. */
+    reportDated: (reports) => append(() => spool.transaction(() => reports.map(appendDated))),
     setDevices: guarded((devices) => {
       if (JSON.stringify(devices) === knownDevices) return;
       knownDevices = JSON.stringify(devices);

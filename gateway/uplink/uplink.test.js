@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import { MAX_DEVICES_PER_SITE } from '../../domain/limits.js';
 import { HOUR_MS, MINUTE_MS } from '../../domain/timing.js';
 import { scratchFolder } from '../../testing/gatewayProcess.js';
 import { startScriptedServer } from '../../testing/scriptedServer.js';
@@ -98,8 +99,10 @@ test('what is not accepted is logged and kept, and blocks nothing', async (t) =>
     { type: 'ack', rejected: [] },
   ];
   server.onReports = ({ seq }) => server.send({ seq, ...answers.shift() });
-  gateway.uplink.reportAt(0, charge(0));
-  gateway.uplink.reportAt(Date.now() + HOUR_MS, charge(1));
+  gateway.uplink.reportDated([
+    { ts: 0, points: charge(0) },
+    { ts: Date.now() + HOUR_MS, points: charge(1) },
+  ]);
   for (const socPct of [2, 3, 4]) {
     gateway.uplink.report(charge(socPct));
     await waitFor(() => gateway.waiting === 0);
@@ -112,7 +115,7 @@ test('what is not accepted is logged and kept, and blocks nothing', async (t) =>
     ),
   );
   assert.equal(server.reports().length, 3);
-  assert.equal(gateway.warnings.length, 3);
+  assert.equal(gateway.warnings.length, 4);
 });
 
 test('a spool serves one gateway and one key, and one left behind is pointed out', async (t) => {
@@ -166,4 +169,13 @@ test('answers outlive a restart: each hello repeats them, and no command runs tw
   assert.deepEqual(results.at(-2), { id: 'bad 29', ok: false, error: 'No.' });
   assert.deepEqual(await command(server, 'stop'), { type: 'result', id: 'stop', ok: true });
   assert.deepEqual(second.carriedOut, []);
+});
+
+test('a burst of stops whose answers were lost is not carried out again', async (t) => {
+  const server = await startScriptedServer(t);
+  const gateway = start(t, server);
+  await once(gateway.uplink, 'welcome');
+  const ids = Array.from({ length: MAX_DEVICES_PER_SITE }, (_, index) => `stop ${index}`);
+  for (const id of [...ids, ...ids]) assert.equal((await command(server, id)).ok, true);
+  assert.deepEqual(gateway.carriedOut, ids);
 });
