@@ -9,6 +9,7 @@ import { readChart } from './charts.js';
 import { readCurve } from './curve.js';
 import { DamagedHistoryError } from './envelope.js';
 import { devicesWatchedBy, previewRule } from './preview.js';
+import { startRecutting } from './recutting.js';
 import { readReports } from './reports.js';
 import {
   chartQuery,
@@ -20,7 +21,7 @@ import {
   timeRange,
 } from './requests.js';
 import { readChargeTrend } from './trend.js';
-import { startRecutting, startRetention } from './upkeep.js';
+import { startUpkeep } from './upkeep.js';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 
@@ -40,7 +41,7 @@ function curveDevices({ deviceId, ...rule }, site) {
 export async function historyRoutes(app, context) {
   const { db, clock, log, ingest } = context;
   const recutLater = startRecutting(context);
-  startRetention(context);
+  startUpkeep(context);
 
   /** Calls `read` with a history source: the site with its devices, and its unsealed tail. */
   async function withHistory(siteRow, read) {

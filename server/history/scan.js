@@ -2,10 +2,9 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { floorTo } from '../../domain/localTime.js';
 import { HOUR_MS } from '../../domain/timing.js';
 import { columnKey, countBefore, decodeBlock, recordsBetween } from './blocks.js';
-import { pagesOf } from './storedRows.js';
+import { pagesOfBlocks } from './storedRows.js';
 import { Timeline } from './timeline.js';
 
-const BLOCKS_PER_PAGE = 24;
 const VALUES_PER_TURN = 100_000;
 
 /**
@@ -17,7 +16,7 @@ export async function* scanReadings({ db, site, tail }, devices, field, from, to
   const keys = new Set(devices.map((device) => columnKey(device, field)));
   const range = { siteNo: site.no, from: floorTo(from, HOUR_MS), to };
   let values = 0;
-  for await (const page of pagesOf(db, 'blocks', 'readings', range, BLOCKS_PER_PAGE)) {
+  for await (const page of pagesOfBlocks(db, range, keys)) {
     const timeline = new Timeline(page.rows, (row) => decodeBlock(row, keys));
     timeline.add(recordsBetween(tail, page.from, page.to));
     for (const block of timeline.blocksBetween(from, to)) {

@@ -1,7 +1,12 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { floorTo } from '../../domain/localTime.js';
+import { DAY_MS } from '../../domain/timing.js';
 import { inBatches } from '../db/batches.js';
+import { archivedBlocks, newestBlocks } from './archive.js';
+
+const BLOCKS_PER_PAGE = 24;
+const ARCHIVES_PER_PAGE = 2;
 
 /** The whole steps within `reachMs` of any of the ascending `times`, as `{ from, to }` runs. */
 export function rangesAround(times, reachMs, stepMs) {
@@ -17,30 +22,45 @@ export function rangesAround(times, reachMs, stepMs) {
   return ranges;
 }
 
+// A cross join makes SQLite start from the ranges and look each up in the key.
+const selectWanted = (table, column, reachMs = 0) => sql`
+  select "siteNo", "startAt", ${sql.ref(column)}, since, before, ${sql.lit(table)} as source
+  from wanted cross join ${sql.table(table)}
+  where "siteNo" = site and "startAt" >= since - ${sql.lit(reachMs)} and "startAt" < before`;
+
+const startingBetween = (rows, from, to) =>
+  rows.filter(({ startAt }) => startAt >= from && startAt < to);
+
 /**
  * Reads `column` of the blocks or rollups in many `{ siteNo, from, to }` ranges at once. Gives a
- * map from each site's number to its rows, in time order.
+ * map from each site's number to its rows, in time order. Blocks include the archived ones.
  */
 export async function loadRanges(db, table, column, ranges) {
-  const bySite = new Map(ranges.map(({ siteNo }) => [siteNo, []]));
+  const selects = [selectWanted(table, column)];
+  // One statement, so that a day which is archived meanwhile is seen in one table or the other.
+  if (table === 'blocks') selects.push(selectWanted('archives', column, DAY_MS - 1));
+  const found = new Map(ranges.map(({ siteNo }) => [siteNo, { archived: [], stored: [] }]));
   for (const batch of inBatches(ranges)) {
     const wanted = batch.map(
       ({ siteNo, from, to }) =>
         sql`(cast(${siteNo} as bigint), cast(${from} as bigint), cast(${to} as bigint))`,
     );
-    // A cross join makes SQLite start from the ranges and look each up in the key.
     const { rows } = await sql`
       with wanted (site, since, before) as (values ${sql.join(wanted)})
-      select "siteNo", "startAt", ${sql.ref(column)} from wanted cross join ${sql.table(table)}
-      where "siteNo" = site and "startAt" >= since and "startAt" < before`.execute(db);
-    for (const row of rows) bySite.get(row.siteNo).push(row);
+      ${sql.join(selects, sql` union all `)}`.execute(db);
+    for (const row of rows) {
+      const { archived, stored } = found.get(row.siteNo);
+      if (row.source === table) stored.push(row);
+      else archived.push(...startingBetween(archivedBlocks(row), row.since, row.before));
+    }
   }
-  for (const rows of bySite.values()) rows.sort((a, b) => a.startAt - b.startAt);
-  return bySite;
+  return new Map(
+    [...found].map(([siteNo, { archived, stored }]) => [siteNo, newestBlocks(archived, stored)]),
+  );
 }
 
 /**
- * Reads `column` of a site's blocks or rollups in pages of `{ rows, from, to }` that together
+ * Reads `column` of a site's rows of one table in pages of `{ rows, from, to }` that together
  * cover the range. Other work gets its turn between pages, so no read delays an alert.
  */
 export async function* pagesOf(db, table, column, { siteNo, from, to }, pageRows) {
@@ -59,5 +79,18 @@ export async function* pagesOf(db, table, column, { siteNo, from, to }, pageRows
     if (next === to) return;
     from = next;
     await nextTurn();
+  }
+}
+
+/** Like `pagesOf`, for blocks with the archived ones, of which only the columns in `keys` are read. */
+export async function* pagesOfBlocks(db, range, keys) {
+  // Blocks come first: one that is archived meanwhile is then seen twice, and not missed.
+  for await (const page of pagesOf(db, 'blocks', 'readings', range, BLOCKS_PER_PAGE)) {
+    const days = { siteNo: range.siteNo, from: floorTo(page.from, DAY_MS), to: page.to };
+    for await (const part of pagesOf(db, 'archives', 'readings', days, ARCHIVES_PER_PAGE)) {
+      const [from, to] = [Math.max(page.from, part.from), part.to];
+      const archived = part.rows.flatMap((archive) => archivedBlocks(archive, keys));
+      yield { rows: startingBetween(newestBlocks(archived, page.rows), from, to), from, to };
+    }
   }
 }

@@ -1,82 +1,82 @@
 import { floorTo } from '../../domain/localTime.js';
-import { DAY_MS, HOUR_MS, SECOND_MS } from '../../domain/timing.js';
-import { decodeBuckets, encodeSummary } from './rollups.js';
-import { visitDays } from './totals.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/timing.js';
+import { archiveDay } from './archiving.js';
+import { deleteHistory } from './deletion.js';
+import { DamagedHistoryError } from './envelope.js';
 
-const UPKEEP_INTERVAL_MS = 2 * SECOND_MS;
-const SITES_PER_RUN = 200;
-const BLOCKS_PER_RUN = 200;
-const DAYS_PER_RUN = 100;
+const REST_MS = 15 * MINUTE_MS;
+const STEPS_PER_SECOND = 10;
+const SITES_PER_STEP = 200;
 
-/** Deletes raw readings past the retention, a few sites and blocks a run. Rollups stay. */
-export function startRetention({ config, db, clock, jobs }) {
-  if (config.retentionDays === null) return;
-  let afterSiteNo = 0;
-  jobs.every(UPKEEP_INTERVAL_MS, 'Deleting old readings', async () => {
-    const cutoff = floorTo(clock.now() - config.retentionDays * DAY_MS, HOUR_MS);
+// Long enough that sealing a live site's readings no longer looks back into the day.
+const ARCHIVE_AFTER_MS = HOUR_MS;
+
+async function* pagesOfSites(db) {
+  for (let after = 0; ;) {
     const sites = await db
       .selectFrom('sites')
-      .select('no')
-      .where('no', '>', afterSiteNo)
+      .select(['no', 'id', (eb) => oldestBlock(eb, eb.ref('sites.no'), 0).as('oldestAt')])
+      .where('no', '>', after)
+      .where('abandonedAt', 'is', null)
       .orderBy('no')
-      .limit(SITES_PER_RUN)
+      .limit(SITES_PER_STEP)
       .execute();
-    const siteNos = sites.map(({ no }) => no);
-    const deleted = siteNos.length > 0 ? await deleteBlocksBefore(db, siteNos, cutoff) : 0;
-    if (deleted < BLOCKS_PER_RUN) afterSiteNo = siteNos[SITES_PER_RUN - 1] ?? 0;
-  });
+    if (sites.length === 0) return;
+    yield sites;
+    after = sites.at(-1).no;
+  }
 }
 
-async function deleteBlocksBefore(db, siteNos, cutoff) {
-  const oldest = db
+const oldestBlock = (db, siteNo, from) =>
+  db
     .selectFrom('blocks')
-    .select(['siteNo', 'startAt'])
-    .where('siteNo', 'in', siteNos)
-    .where('startAt', '<', cutoff)
-    .orderBy('siteNo')
+    .select('startAt')
+    .where('siteNo', '=', siteNo)
+    .where('startAt', '>=', from)
     .orderBy('startAt')
-    .limit(BLOCKS_PER_RUN);
-  const { numDeletedRows } = await db
-    .deleteFrom('blocks')
-    .where((eb) => eb(eb.refTuple('siteNo', 'startAt'), 'in', oldest))
-    .executeTakeFirst();
-  return Number(numDeletedRows);
+    .limit(1);
+
+async function* archiveSite({ db, log }, site, before) {
+  for (let ts = site.oldestAt ?? before; ts < before;) {
+    const dayStart = floorTo(ts, DAY_MS);
+    try {
+      await archiveDay(db, site.no, dayStart);
+    } catch (error) {
+      if (!(error instanceof DamagedHistoryError)) throw error;
+      log.error(`Site ${site.id}: ${error.message}. Their day is not archived.`);
+    }
+    yield;
+    ts = (await oldestBlock(db, site.no, dayStart + DAY_MS).executeTakeFirst())?.startAt ?? before;
+  }
 }
 
-async function recutSummaries(db, site, dayStarts) {
-  const recut = [];
-  await visitDays(db, site.no, dayStarts, (row) => {
-    recut.push({ ...row, summary: encodeSummary(decodeBuckets(row), row.startAt, site.timezone) });
-  });
-  await db.transaction().execute(async (trx) => {
-    for (const { startAt, buckets, summary } of recut) {
-      await trx
-        .updateTable('rollups')
-        .set({ summary })
-        .where('siteNo', '=', site.no)
-        .where('startAt', '=', startAt)
-        // If the day was sealed again meanwhile, it already has a newer summary.
-        .where('buckets', '=', buckets)
-        .execute();
+/** Goes over every site once, and yields after each small step. */
+async function* pass(context) {
+  const { config, db, clock } = context;
+  const now = clock.now();
+  for await (const sites of pagesOfSites(db)) {
+    if (config.retentionDays !== null) {
+      const siteNos = sites.map(({ no }) => no);
+      const before = floorTo(now - config.retentionDays * DAY_MS, DAY_MS);
+      for (const table of ['archives', 'blocks']) yield* deleteHistory(db, table, siteNos, before);
+    }
+    for (const site of sites) {
+      yield* archiveSite(context, site, floorTo(now - ARCHIVE_AFTER_MS, DAY_MS));
+    }
+    yield;
+  }
+}
+
+/** Deletes raw readings past the retention, and archives the days that have ended. */
+export function startUpkeep(context) {
+  const { clock, jobs } = context;
+  let steps = null;
+  let dueAt = clock.now() + REST_MS;
+  jobs.every(SECOND_MS, 'Tidying history', async () => {
+    if (clock.now() < dueAt) return;
+    steps ??= pass(context);
+    for (let step = 0; step < STEPS_PER_SECOND && steps; step++) {
+      if ((await steps.next()).done) [steps, dueAt] = [null, clock.now() + REST_MS];
     }
   });
-}
-
-/**
- * After a change of time zone, reads find summaries cut at the wrong midnights and fall back on
- * the buckets. They pass those days to the returned function, and this job makes them fast again.
- */
-export function startRecutting({ db, jobs }) {
-  const waiting = new Map();
-  jobs.every(UPKEEP_INTERVAL_MS, 'Recutting day totals', async () => {
-    if (waiting.size === 0) return;
-    const [{ site, dayStarts }] = waiting.values();
-    waiting.delete(site.no);
-    const rest = dayStarts.slice(DAYS_PER_RUN);
-    if (rest.length > 0) waiting.set(site.no, { site, dayStarts: rest });
-    await recutSummaries(db, site, dayStarts.slice(0, DAYS_PER_RUN));
-  });
-  return (site, dayStarts) => {
-    if (dayStarts.length > 0) waiting.set(site.no, { site, dayStarts });
-  };
 }

@@ -45,14 +45,16 @@ test('reports follow a change of time zone at once, and their summaries follow l
 
 test('without a retention nothing is deleted, and deleting the site removes it all', async (t) => {
   const history = await startSealedDay(t);
+  const before = await history.readings({ ...DAY, metric: 'socPct' });
   await history.server.skip(20 * DAY_MS);
-  assert.equal((await storedRows(history, 'blocks')).length, 21);
+  assert.deepEqual(await history.readings({ ...DAY, metric: 'socPct' }), before);
   await history.owner.delete(`/sites/${history.site.id}`);
-  assert.deepEqual(await storedRows(history, 'blocks'), []);
-  assert.deepEqual(await storedRows(history, 'rollups'), []);
+  for (const table of ['archives', 'blocks', 'rollups']) {
+    assert.deepEqual(await storedRows(history, table), []);
+  }
 });
 
-test('a retention deletes old raw readings a little at a time, and keeps totals', async (t) => {
+test('a retention deletes old raw readings, and keeps totals', async (t) => {
   const history = await startHistorySite(t, {}, { env: { RETENTION_DAYS: '20' } });
   const { server } = history;
   const today = floorTo(server.clock.now(), DAY_MS);
@@ -63,8 +65,9 @@ test('a retention deletes old raw readings a little at a time, and keeps totals'
 
   await server.skip(today + 19 * DAY_MS + MINUTE_MS - server.clock.now());
   await server.skip(0);
-  const kept = await storedRows(history, 'blocks');
-  assert.deepEqual([kept[0].startAt, kept.length], [today - DAY_MS, 25]);
+  const kept = (await storedRows(history, 'archives')).map(({ startAt }) => startAt);
+  assert.deepEqual(kept, [today - DAY_MS, today]);
+  assert.deepEqual(await storedRows(history, 'blocks'), []);
   const firstDay = { from: isoTime(start), to: isoTime(start + DAY_MS) };
   const { points } = await history.readings({ ...firstDay, metric: 'socPct' });
   assert.ok(points.every(({ mean }) => mean === null));
