@@ -7,15 +7,24 @@ import { UNKNOWN } from './columns.js';
 import { scanReadings } from './scan.js';
 import { seriesJson } from './seriesJson.js';
 
-function addRows(buckets, keys, { block: { times, columns }, first, end }, afterLast) {
+function addColumn(buckets, values, { block: { times }, first, end }, afterLast) {
+  const untilOf = (row) => heldUntil(times[row], row + 1 < end ? times[row + 1] : afterLast);
+  for (let row = first; row < end; row++) {
+    const ts = times[row];
+    const value = values[row];
+    if (value === UNKNOWN) continue;
+    // Charge and temperature change slowly, and a run of one value can be added in one go.
+    while (row + 1 < end && values[row + 1] === value && untilOf(row) > times[row]) row++;
+    buckets.add(ts, untilOf(row), value);
+    // The last of a run that a gap follows may be the first reading of a bucket.
+    if (untilOf(row) === times[row]) buckets.add(times[row], times[row], value);
+  }
+}
+
+function addRows(buckets, keys, rows, afterLast) {
   for (const key of keys) {
-    const values = columns.get(key);
-    if (!values) continue;
-    for (let row = first; row < end; row++) {
-      if (values[row] === UNKNOWN) continue;
-      const until = heldUntil(times[row], row + 1 < end ? times[row + 1] : afterLast);
-      buckets.add(times[row], until, values[row]);
-    }
+    const values = rows.block.columns.get(key);
+    if (values) addColumn(buckets, values, rows, afterLast);
   }
 }
 

@@ -6,6 +6,7 @@ import { UNKNOWN } from './columns.js';
 import { scanReadings } from './scan.js';
 
 const MAX_EPISODES = 500;
+const NO_VALUES = [Infinity, -Infinity];
 
 /** The devices that live alerts would judge by this rule. */
 export function devicesWatchedBy(rule, site) {
@@ -24,20 +25,32 @@ class Watch {
     this.device = device;
   }
 
+  #moveTo(next, ts) {
+    if (next.open && !this.state.open) {
+      this.episodes.push({ deviceId: this.device.id, raisedAt: ts, clearedAt: null });
+      this.count++;
+    } else if (this.state.open && !next.open) {
+      this.episodes.at(-1).clearedAt = ts;
+    }
+    this.state = next;
+  }
+
   judge({ block, first, end }) {
     const values = block.columns.get(columnKey(this.device, this.rule.metric));
     if (!values) return;
+    // Unless a delay is running, a value between two that changed nothing changes nothing either.
+    let [lowest, highest] = NO_VALUES;
     for (let row = first; row < end; row++) {
-      if (values[row] === UNKNOWN) continue;
-      const ts = block.times[row];
-      const next = alertStep(this.rule, this.state, ts, values[row] / SCALE);
-      if (next.open && !this.state.open) {
-        this.episodes.push({ deviceId: this.device.id, raisedAt: ts, clearedAt: null });
-        this.count++;
-      } else if (this.state.open && !next.open) {
-        this.episodes.at(-1).clearedAt = ts;
+      const value = values[row];
+      if (value === UNKNOWN || (value >= lowest && value <= highest)) continue;
+      const next = alertStep(this.rule, this.state, block.times[row], value / SCALE);
+      if (next === this.state && next.since === null) {
+        lowest = Math.min(lowest, value);
+        highest = Math.max(highest, value);
+      } else {
+        [lowest, highest] = NO_VALUES;
+        this.#moveTo(next, block.times[row]);
       }
-      this.state = next;
     }
     this.episodes.splice(0, this.episodes.length - MAX_EPISODES);
   }

@@ -1,9 +1,12 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { SCALE } from '../../domain/readings.js';
 
 /*
  * Formatting doubles and dates was a third of a long chart's time. Chart values are thousandths,
  * so their digits can be written straight into the reply.
  */
+
+const POINTS_PER_TURN = 600;
 
 const [ZERO, MINUS, DOT] = Buffer.from('0-.');
 const NULL = Buffer.from('null');
@@ -54,26 +57,35 @@ function writePointStart(out, at, date) {
   return end;
 }
 
-/**
- * The JSON of `{ ...head, points }` as a Buffer. Each point has `ts` and one value for each of
- * `names`. `values` holds those in thousandths, point after point; any that is not finite is null.
- */
-export function seriesJson(head, times, names, values) {
-  const opening = JSON.stringify({ ...head, points: [] }).slice(0, -']}'.length);
-  const keys = names.map((name) => Buffer.from(`,"${name}":`));
+function pointsJson(times, keys, values, first, end) {
   const pointBytes = keys.reduce(
     (sum, key) => sum + key.length + MAX_NUMBER_BYTES,
     POINT_START.length + '},'.length,
   );
-  const out = Buffer.allocUnsafe(Buffer.byteLength(`${opening}]}`) + times.length * pointBytes);
+  const out = Buffer.allocUnsafe((end - first) * pointBytes);
   const date = new Date();
-  let at = out.write(opening);
-  for (let point = 0, next = 0; point < times.length; point++) {
+  let at = 0;
+  for (let point = first, next = first * keys.length; point < end; point++) {
     if (point > 0) out[at++] = COMMA;
     date.setTime(times[point]);
     at = writePointStart(out, at, date);
     for (const key of keys) at = writeThousandths(out, writeBytes(out, at, key), values[next++]);
     out[at++] = POINT_END;
   }
-  return out.subarray(0, at + out.write(']}', at));
+  return out.subarray(0, at);
+}
+
+/**
+ * The JSON of `{ ...head, points }` as a Buffer. Each point has `ts` and one value for each of
+ * `names`. `values` holds those in thousandths, point after point; any that is not finite is null.
+ */
+export async function seriesJson(head, times, names, values) {
+  const keys = names.map((name) => Buffer.from(`,"${name}":`));
+  const pieces = [Buffer.from(JSON.stringify({ ...head, points: [] }).slice(0, -']}'.length))];
+  for (let first = 0; first < times.length; first += POINTS_PER_TURN) {
+    if (first > 0) await nextTurn();
+    const end = Math.min(times.length, first + POINTS_PER_TURN);
+    pieces.push(pointsJson(times, keys, values, first, end));
+  }
+  return Buffer.concat([...pieces, Buffer.from(']}')]);
 }

@@ -21,7 +21,7 @@ import { applyRecords, loadNeighbours } from './sealing.js';
 import { loadRanges, pagesOf } from './storedRows.js';
 
 const SUMMARIES_PER_TURN = 400;
-const ROLLUPS_PER_TURN = 40;
+const ROLLUPS_PER_TURN = 16;
 
 /** Totals for each span between ascending `edges`. What lies outside them is dropped. */
 class SpanTotals {
