@@ -35,7 +35,7 @@ export function addAdminCommands(program) {
   admin
     .command('backup')
     .description('copy the whole database, documents included, to one file')
-    .argument('[file]', 'the new file or its folder (default: DATA_DIR/backups)')
+    .argument('[file]', 'a new file such as copy.db, or a folder (default: DATA_DIR/backups)')
     .action(run('backup', 'backUp'));
 
   admin

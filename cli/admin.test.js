@@ -3,15 +3,13 @@ import { execFile } from 'node:child_process';
 import { copyFile, readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { sqliteFile } from '../server/db/sqlite.js';
 import { apiClient } from '../testing/apiClient.js';
+import { PROGRAM, runNode, scratchFolder } from '../testing/gatewayProcess.js';
 import { createStorage, startTestServer } from '../testing/server.js';
 import { postReports } from '../testing/sockets.js';
 import { documentForm, download, formOf, pdfBytes, PNG_BYTES } from '../testing/uploads.js';
-
-const PROGRAM = fileURLToPath(new URL('../bin/solar-monitor.js', import.meta.url));
 
 async function admin({ env }, ...args) {
   const { stdout } = await promisify(execFile)(process.execPath, [PROGRAM, 'admin', ...args], {
@@ -103,4 +101,19 @@ test('admin backup explains itself when there is no SQLite database to copy', as
   await assert.rejects(admin({ env }, 'backup'), /There is no database/);
   const onPostgres = { ...env, DATABASE_URL: 'postgres://solar.invalid/solar' };
   await assert.rejects(admin({ env: onPostgres }, 'backup'), /pg_dump/);
+});
+
+test('admin backup makes a folder that is missing, so that it works again the next night', async (t) => {
+  const server = await startTestServer(t, { sqlite: true });
+  const folder = path.join(scratchFolder(t), 'backups');
+  await admin(server, 'backup', folder);
+  await admin(server, 'backup', folder);
+  assert.equal((await readdir(folder)).length, 2);
+});
+
+test('a command that finds no database says that it starts one', async (t) => {
+  const env = { DATA_DIR: scratchFolder(t), DATABASE_URL: '' };
+  const run = runNode(t, [PROGRAM, 'admin', 'link', '--email', 'ada@example.com'], env);
+  assert.equal(await run.exited, 0);
+  assert.match(run.output, /Starting a new database at .* set DATA_DIR/);
 });

@@ -22,7 +22,7 @@ const solarMonitor = (args, extra) =>
 console.log('\n▸ The packed tarball, installed outside the checkout');
 const tarball = npm(ROOT, 'pack', '--silent', '--pack-destination', folder).split('\n').at(-1);
 writeFileSync(inFolder('package.json'), '{}');
-npm(folder, 'install', '--ignore-scripts', '--loglevel=error', `./${tarball}`);
+npm(folder, 'install', '--ignore-scripts', '--engine-strict', '--loglevel=error', `./${tarball}`);
 // The checkout has already compiled SQLite, which takes minutes.
 cpSync(fromRoot(SQLITE_ADDON), inFolder(SQLITE_ADDON));
 assert.ok(!existsSync(inFolder('node_modules/expo')), 'the package must not pull in Expo');

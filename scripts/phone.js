@@ -1,10 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
+import { startServerFrom } from '../cli/serve.js';
 import { setUp } from './setup.js';
-import { EXPO_CLI, EXPO_ENV, fromRoot } from './shell.js';
+import { EXPO_CLI, EXPO_ENV, exitWith, fromRoot } from './shell.js';
 
-const EXPO_PORT = '8081';
+const USUAL_EXPO_PORT = 8081;
 
 function lanAddress() {
   const external = Object.values(networkInterfaces())
@@ -15,24 +17,33 @@ function lanAddress() {
   return external.find((address) => address.startsWith('192.168.')) ?? external[0];
 }
 
+async function freePort(wanted) {
+  const listener = createServer().listen(wanted);
+  await once(listener, 'listening');
+  const { port } = listener.address();
+  await once(listener.close(), 'close');
+  return String(port);
+}
+
 const host = process.env.HOST && process.env.HOST !== '0.0.0.0' ? process.env.HOST : lanAddress();
 if (!host) {
-  console.error(
-    'This computer is on no network. Join the same Wi-Fi as the phone, then try again.',
-  );
-  process.exit(1);
+  exitWith(new Error('This computer is on no network. Join the same Wi-Fi as the phone.'));
 }
 
 setUp();
-const { readConfig } = await import('../server/config.js');
-const { startServer } = await import('../server/server.js');
 
-const APP_RETURN_URLS = `exp://${host}:${EXPO_PORT}/--/signed-in ${process.env.APP_RETURN_URLS ?? ''}`;
-const server = await startServer(readConfig({ ...process.env, HOST: host, APP_RETURN_URLS }));
+// Chosen here, because sign-in returns only to an address that the server was told of.
+const expoPort = await freePort(USUAL_EXPO_PORT).catch(() => freePort(0));
+const APP_RETURN_URLS = `exp://${host}:${expoPort}/--/signed-in ${process.env.APP_RETURN_URLS ?? ''}`;
+const server = await startServerFrom({ ...process.env, HOST: host, APP_RETURN_URLS }).catch(
+  exitWith,
+);
 console.log(`\nSolar Monitor is ready at ${server.url} (set HOST if the phone cannot reach it)`);
-console.log('Scan the QR code below with Expo Go, on the same network.\n');
+console.log(
+  'Scan the QR code below with Expo Go, on the same network.\nWithout SMTP_URL, the sign-in code is printed here.\n',
+);
 
-const expo = spawn(process.execPath, [EXPO_CLI, 'start', '--go', '--port', EXPO_PORT], {
+const expo = spawn(process.execPath, [EXPO_CLI, 'start', '--go', '--port', expoPort], {
   cwd: fromRoot('app'),
   stdio: 'inherit',
   env: {

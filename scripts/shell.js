@@ -26,3 +26,8 @@ export function step(heading, args, { cwd = ROOT, env } = {}) {
   console.error(`\n✗ Failed: ${heading}`);
   process.exit(status ?? 1);
 }
+
+export function exitWith({ message }) {
+  console.error(message);
+  process.exit(1);
+}

@@ -3,7 +3,7 @@ import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { readConfig } from '../../server/config.js';
-import { sqliteFile } from '../../server/db/sqlite.js';
+import { existingSqliteFile } from './database.js';
 
 const ON_POSTGRES =
   'PostgreSQL has its own tool, and its dump holds everything, documents included:\n' +
@@ -13,7 +13,9 @@ function targetFile(given, dataDir) {
   const name = `solar-monitor-${new Date().toISOString().replace(/[:.]/g, '-')}.db`;
   if (!given) return path.join(dataDir, 'backups', name);
   const isFolder =
-    /[/\\]$/.test(given) || statSync(given, { throwIfNoEntry: false })?.isDirectory();
+    /[/\\]$/.test(given) ||
+    !path.extname(given) ||
+    statSync(given, { throwIfNoEntry: false })?.isDirectory();
   return path.resolve(given, isFolder ? name : '');
 }
 
@@ -41,11 +43,10 @@ async function copyDatabase(source, copy) {
 }
 
 export async function backUp(given) {
-  const { databaseUrl, dataDir } = readConfig(process.env);
-  if (databaseUrl) throw new Error(ON_POSTGRES);
-  const source = sqliteFile(dataDir);
-  if (!existsSync(source)) throw new Error(`There is no database at ${source}. Is DATA_DIR set?`);
-  const target = targetFile(given, dataDir);
+  const config = readConfig(process.env);
+  if (config.databaseUrl) throw new Error(ON_POSTGRES);
+  const source = existingSqliteFile(config);
+  const target = targetFile(given, config.dataDir);
   if (existsSync(target)) throw new Error(`${target} already exists`);
 
   console.error(`Copying ${source} ...`);

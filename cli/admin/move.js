@@ -1,17 +1,14 @@
-import { existsSync } from 'node:fs';
 import { lockDataFolder } from '../../server/cluster/SoloSeat.js';
 import { copyToPostgres } from '../../server/db/copyToPostgres.js';
-import { sqliteFile } from '../../server/db/sqlite.js';
 import { readConfig } from '../../server/config.js';
-import { withDatabase } from './database.js';
+import { existingSqliteFile, withDatabase } from './database.js';
 
 const printProgress = (table, rows) => console.error(`${table}: ${rows} rows`);
 
 export async function moveToPostgres() {
   const config = readConfig(process.env);
   if (!config.databaseUrl) throw new Error('Set DATABASE_URL to an empty PostgreSQL database');
-  const file = sqliteFile(config.dataDir);
-  if (!existsSync(file)) throw new Error(`There is no database at ${file}. Is DATA_DIR set?`);
+  const file = existingSqliteFile(config);
 
   const lock = lockDataFolder(config.dataDir);
   try {
