@@ -1,26 +1,26 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { startServerFrom } from '../cli/serve.js';
 import { setUp } from './setup.js';
+import { exitWith } from './shell.js';
 
 setUp();
 const { createSignInLink } = await import('../server/accounts/grants.js');
 const { findOrCreateUser } = await import('../server/accounts/users.js');
-const { readConfig } = await import('../server/config.js');
-const { startServer } = await import('../server/server.js');
 const { DEMO_SITES, startDemoSite } = await import('./demoSites.js');
 
 const DATA_DIR = mkdtempSync(path.join(tmpdir(), 'solar-monitor-demo-'));
 process.on('exit', () => rmSync(DATA_DIR, { recursive: true, force: true }));
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(0));
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit(0));
 
 // Only the address is taken from the environment, so a real database or mail server is never used.
 const { HOST, PORT } = process.env;
-const server = await startServer(readConfig({ HOST, PORT, DATA_DIR }));
+const server = await startServerFrom({ HOST, PORT, DATA_DIR }).catch(exitWith);
 const { db } = server.context;
 const user = await findOrCreateUser(db, 'demo@example.com', Date.now());
 
-console.log('\n▸ Simulating three sites with five weeks of history');
+console.log(`\n▸ Simulating ${DEMO_SITES.length} sites with five weeks of history`);
 await Promise.all(DEMO_SITES.map((demo, index) => startDemoSite(server, user.id, demo, index + 1)));
 
 console.log(

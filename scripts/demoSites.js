@@ -7,27 +7,35 @@ import { createSite } from '../server/sites/createSite.js';
 const HISTORY_MS = 35 * DAY_MS;
 const HISTORY_STEP_MS = 2 * MINUTE_MS;
 
+// One in alarm, two that stay healthy in any season, and one whose gateway goes quiet.
+// The reserve keeps a battery above the default threshold of 20 %.
 export const DEMO_SITES = [
-  { name: 'Ridge Farm', type: 'commercial', shape: 'hybrid', scenario: 'low-soc' },
-  { name: 'Lake Cabin', type: 'residential', shape: 'off-grid', scenario: 'normal' },
-  { name: 'Home', type: 'residential', shape: 'residential', scenario: 'normal' },
+  { name: 'Ridge Farm', type: 'commercial', model: { shape: 'hybrid' }, scenario: 'low-soc' },
+  { name: 'Home', type: 'residential', model: { shape: 'residential', reservePct: 25 } },
+  { name: 'Lake Cabin', type: 'residential', model: { shape: 'off-grid', reservePct: 25 } },
+  {
+    name: 'Pump House',
+    type: 'commercial',
+    model: { shape: 'off-grid', reservePct: 25 },
+    goesQuiet: true,
+  },
 ];
 
-async function sendHistory(url, key, model, now) {
-  const history = [...model.reports(now - HISTORY_MS, now - HISTORY_STEP_MS, HISTORY_STEP_MS)];
+async function sendHistory(url, key, site, now) {
+  const history = [...site.reports(now - HISTORY_MS, now + 1, HISTORY_STEP_MS)];
   for (const reports of inBatches(history)) {
     const response = await fetch(`${url}/gateway/reports`, {
       method: 'POST',
       headers: { authorization: `Bearer ${key}`, 'content-type': 'application/json' },
-      body: JSON.stringify({ devices: model.devices, reports }),
+      body: JSON.stringify({ devices: site.devices, reports }),
     });
     if (!response.ok) throw new Error(`The demo's history was refused: ${await response.text()}`);
   }
 }
 
-/** Adds a site that is labelled as simulated, with five weeks of history and a live gateway. */
+/** Adds a site that is labelled as simulated, with five weeks of history, and runs its gateway. */
 export async function startDemoSite({ url, context }, ownerId, demo, seed) {
-  const { name, type, shape, scenario } = demo;
+  const { name, type, model, scenario = 'normal', goesQuiet } = demo;
   const timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   const fields = {
     name: `${name} (simulated)`,
@@ -41,8 +49,9 @@ export async function startDemoSite({ url, context }, ownerId, demo, seed) {
     .transaction()
     .execute((trx) => createSite(trx, ownerId, fields, Date.now()));
 
-  const site = createSimulatedSite({ shape, seed, timezone });
+  const site = createSimulatedSite({ ...model, seed, timezone });
   await sendHistory(url, key, site, Date.now());
+  if (goesQuiet) return;
   site.startScenario(scenario);
-  return startSimulator({ server: url, key, site, spoolFolder: context.config.dataDir });
+  startSimulator({ server: url, key, site, spoolFolder: context.config.dataDir });
 }

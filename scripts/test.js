@@ -24,7 +24,7 @@ const PARTS = {
   server() {
     nodeTests(
       'Rules, server and gateway, on SQLite',
-      ['domain', 'server', 'gateway', 'cli'],
+      ['domain', 'server', 'gateway', 'cli', 'scripts'],
       SQLITE,
     );
   },

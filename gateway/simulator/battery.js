@@ -1,6 +1,5 @@
 import { HOUR_MS } from '../../domain/timing.js';
 
-const RESERVE_PCT = 10;
 const TAPER_FROM_PCT = 92;
 export const ONE_WAY_EFFICIENCY = 0.97;
 
@@ -14,7 +13,7 @@ export function chargeLimitKw(pack, stepMs) {
 }
 
 export function dischargeLimitKw(pack, stepMs) {
-  const usablePct = Math.max(0, pack.socPct - RESERVE_PCT);
+  const usablePct = Math.max(0, pack.socPct - pack.reservePct);
   return Math.min(pack.ratedKw, kwFor(pack, usablePct, stepMs) * ONE_WAY_EFFICIENCY);
 }
 

@@ -30,6 +30,7 @@ export function createSimulatedSite({
   timezone = 'UTC',
   latitude = 35,
   socPct = 62,
+  reservePct = 10,
   scenario: firstScenario = 'normal',
 } = {}) {
   const shape = SHAPES[shapeName];
@@ -42,6 +43,7 @@ export function createSimulatedSite({
     ratedKw,
     capacityKwh,
     socPct: Math.max(0, socPct - 0.7 * (index - 1)),
+    reservePct,
     powerKw: 0,
     tempC: null,
     running: true,
