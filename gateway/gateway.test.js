@@ -104,7 +104,7 @@ test('a missing, wrong or replaced key ends the gateway with the cause', async (
 
 test('the curl example in the docs feeds a site', async (t) => {
   const { server, site, latestWhere } = await setUp(t);
-  const page = readFileSync(new URL('../docs/gateway.md', import.meta.url), 'utf8');
+  const page = readFileSync(new URL('../docs/gateway-protocol.md', import.meta.url), 'utf8');
   const [, example] = page.match(/```sh\n(curl [^`]+)```/);
   const env = { PATH: process.env.PATH, SERVER: server.url, GATEWAY_KEY: site.gatewayKey };
   const { stdout } = await promisify(exec)(example, { env });
