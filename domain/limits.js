@@ -4,5 +4,6 @@ export const MAX_DEVICES_PER_SITE = 64;
 export const MAX_ALARMS_PER_DEVICE = 64;
 export const MAX_RULES_PER_SITE = 50;
 export const MAX_SITES_PER_ACCOUNT = 10_000;
+export const MAX_DOCUMENTS_PER_LIST = 2000;
 export const MAX_UPLOAD_BYTES = 25 * 1024 * 1024;
 export const MAX_UPLOAD_BYTES_PER_ACCOUNT = 1024 * 1024 * 1024;

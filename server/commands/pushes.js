@@ -74,7 +74,8 @@ export function endReplacedPlans(db, { siteId, kind, turn }, now) {
   return db
     .updateTable('pushes')
     .set({ state: 'failed', error: 'A newer save replaced this one', resolvedAt: now })
-    .where((eb) => eb.and({ siteId, kind, state: 'pending' }))
+    .where((eb) => eb.and({ siteId, kind }))
+    .where('resolvedAt', 'is', null)
     .where('turn', '<', turn)
     .returningAll()
     .execute();

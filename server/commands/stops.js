@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { newAlertRow } from '../alerts/alerts.js';
 import { newestPush, pendingPushes } from './pushes.js';
 
@@ -39,6 +40,8 @@ const stopAlerts = (trx, { siteId, deviceId }) =>
   trx
     .updateTable('alerts')
     .where((eb) => eb.and({ siteId, deviceId }))
+    // A literal, or SQLite would not use the partial index. A device may send this code too.
+    .where('code', '=', sql.lit('ESTOP'))
     .where('cause', 'like', `${CAUSE_PREFIX}%`)
     .returning('id');
 

@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import http from 'node:http';
 import { test } from 'node:test';
-import { MAX_UPLOAD_BYTES, MAX_UPLOAD_BYTES_PER_ACCOUNT } from '../../domain/limits.js';
+import {
+  MAX_DOCUMENTS_PER_LIST,
+  MAX_UPLOAD_BYTES,
+  MAX_UPLOAD_BYTES_PER_ACCOUNT,
+} from '../../domain/limits.js';
 import { HOUR_MS } from '../../domain/timing.js';
 import { countRows } from '../../testing/countRows.js';
 import { startTestServer } from '../../testing/server.js';
@@ -136,4 +140,24 @@ test('the upload quota holds for uploads that arrive together', async (t) => {
   assert.deepEqual(replies.map(({ status }) => status).sort(), [201, 413, 413]);
   await owner.delete(`/documents/${large.id}`);
   assert.equal((await upload()).status, 201);
+});
+
+test('a list of documents has a limit, and the other lists keep their room', async (t) => {
+  const { server, owner, upload } = await setUp(t);
+  const { db } = server.context;
+  const site = await server.addSite(owner);
+  await upload({ siteId: site.id });
+  const ids = Array.from({ length: MAX_DOCUMENTS_PER_LIST - 2 }, () => crypto.randomUUID());
+  for (const table of ['files', 'documents']) {
+    const model = await db.selectFrom(table).selectAll().executeTakeFirst();
+    const copies = ids.map((id) => ({ ...model, id }));
+    await db.insertInto(table).values(copies).execute();
+  }
+  const replies = await Promise.all([1, 2, 3].map(() => upload({ siteId: site.id })));
+  assert.deepEqual(replies.map(({ status }) => status).sort(), [201, 422, 422]);
+  assert.equal((await upload()).status, 201);
+
+  await db.deleteFrom('documents').where('id', 'in', ids.slice(0, 5)).execute();
+  await server.skip(0);
+  assert.equal(await countRows(server, 'files'), MAX_DOCUMENTS_PER_LIST + 1 - 5);
 });

@@ -7,6 +7,7 @@ import { HttpError } from '../http/errors.js';
 
 // Far longer than any request may take, so an upload this old was cut off by a crash.
 const UPLOAD_LAPSES_MS = HOUR_MS;
+const FILES_PER_TURN = 500;
 
 /** Adds an empty file. It is swept away unless `attachFile` follows. */
 export async function createFile(db, { uploadedBy, mime }, now) {
@@ -76,18 +77,29 @@ export async function removeFile(db, fileId) {
     await nextTurn();
   }
   await db.deleteFrom('files').where('id', '=', fileId).execute();
+  await nextTurn();
 }
 
 /** Removes the files whose document or message is gone, and uploads that never finished. */
-export async function removeUnusedFiles(db, now) {
-  const isNotIn = (table, column) => (eb) =>
-    eb.not(eb.exists(eb.selectFrom(table).select(column).whereRef(column, '=', 'files.id')));
-  const unused = await db
-    .selectFrom('files')
-    .select('id')
-    .where((eb) => eb.or([eb('attached', '=', 1), eb('createdAt', '<', now - UPLOAD_LAPSES_MS)]))
-    .where(isNotIn('documents', 'documents.id'))
-    .where(isNotIn('feedback', 'feedback.fileId'))
-    .execute();
-  for (const { id } of unused) await removeFile(db, id);
+export async function removeUnusedFiles({ db, clock, jobs }) {
+  const isIn = (table, column) => (eb) =>
+    eb.exists(eb.selectFrom(table).select(column).whereRef(column, '=', 'files.id'));
+  const isUsed = (eb) =>
+    eb.or([isIn('documents', 'documents.id')(eb), isIn('feedback', 'feedback.fileId')(eb)]);
+  for (let after = ''; after !== undefined;) {
+    const files = await db
+      .selectFrom('files')
+      .select((eb) => ['id', 'attached', 'createdAt', isUsed(eb).as('used')])
+      .where('id', '>', after)
+      .orderBy('id')
+      .limit(FILES_PER_TURN)
+      .execute();
+    for (const { id, attached, createdAt, used } of files) {
+      if (jobs.isStopping) return;
+      const mayBeArriving = !attached && createdAt >= clock.now() - UPLOAD_LAPSES_MS;
+      if (!used && !mayBeArriving) await removeFile(db, id);
+    }
+    after = files.at(-1)?.id;
+    await nextTurn();
+  }
 }

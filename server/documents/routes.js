@@ -1,14 +1,18 @@
+import { MAX_DOCUMENTS_PER_LIST } from '../../domain/limits.js';
 import {
   DOCUMENT_TYPES,
   documentListSchema,
   documentSchema,
 } from '../../domain/schemas/document.js';
+import { MINUTE_MS } from '../../domain/timing.js';
+import { lockUser } from '../accounts/users.js';
 import { requireRow, requireSite } from '../http/access.js';
 import { describeRoutes } from '../http/describeRoutes.js';
 import { invalidField, notFound } from '../http/errors.js';
 import { isoTime } from '../http/isoTime.js';
 import { validate } from '../http/validation.js';
-import { attachFile, removeFile } from './files.js';
+import { lockSite } from '../sites/sites.js';
+import { attachFile, removeFile, removeUnusedFiles } from './files.js';
 import { acceptUploads, receiveUpload, sendFile } from './transfer.js';
 
 const route = describeRoutes('Documents');
@@ -24,9 +28,26 @@ const present = ({ id, siteId, category, title, mime, size, createdAt }) => ({
   uploadedAt: isoTime(createdAt),
 });
 
+const listKey = (userId, siteId) => (siteId ? { siteId } : { userId });
+
+async function requireRoomInList(trx, userId, siteId) {
+  await (siteId ? lockSite(trx, siteId) : lockUser(trx, userId));
+  const { count } = await trx
+    .selectFrom('documents')
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where((eb) => eb.and(listKey(userId, siteId)))
+    .executeTakeFirst();
+  if (count >= MAX_DOCUMENTS_PER_LIST) {
+    const limit = MAX_DOCUMENTS_PER_LIST.toLocaleString('en');
+    const holder = siteId ? 'A site' : 'An account';
+    throw invalidField('file', `${holder} can keep ${limit} documents. Delete some first.`);
+  }
+}
+
 export async function documentRoutes(app, context) {
-  const { db, bus } = context;
+  const { db, bus, jobs } = context;
   await acceptUploads(app);
+  jobs.every(10 * MINUTE_MS, 'Removing unused files', () => removeUnusedFiles(context));
 
   /** The document with its file's columns. An account's document is for that account alone. */
   async function requireDocument({ user, params }, role) {
@@ -43,6 +64,7 @@ export async function documentRoutes(app, context) {
     const document = { ...details, id: file.id, siteId, userId: siteId ? null : user.id };
     await db.transaction().execute(async (trx) => {
       if (siteId) await requireSite(trx, user.id, siteId, 'operator');
+      await requireRoomInList(trx, user.id, siteId);
       await trx.insertInto('documents').values(document).execute();
       await attachFile(trx, file);
     });
@@ -65,7 +87,7 @@ export async function documentRoutes(app, context) {
         .innerJoin('files', 'files.id', 'documents.id')
         .selectAll('documents')
         .select(['mime', 'size', 'createdAt'])
-        .where((eb) => eb.and(siteId ? { siteId } : { userId: user.id }))
+        .where((eb) => eb.and(listKey(user.id, siteId)))
         .orderBy('createdAt', 'desc')
         .execute();
       return documents.map(present);

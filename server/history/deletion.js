@@ -1,21 +1,21 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { deleteInSteps } from '../db/deleteInSteps.js';
 
-/** The tables of a site's history, each with how many rows can be deleted in a few milliseconds. */
-export const HISTORY_TABLES = { archives: 20, blocks: 200, rollups: 100 };
+const key = ['siteNo', 'startAt'];
+const READINGS = [
+  { table: 'archives', key, rowsPerStep: 10 },
+  { table: 'blocks', key, rowsPerStep: 200 },
+];
+const ROLLUPS = { table: 'rollups', key, rowsPerStep: 100 };
 
-/** Deletes these sites' rows that start before a time, and yields after each few. */
-export async function* deleteHistory(db, table, siteNos, before = Number.MAX_SAFE_INTEGER) {
-  const few = db
-    .selectFrom(table)
-    .select(['siteNo', 'startAt'])
-    .where('siteNo', 'in', siteNos)
-    .where('startAt', '<', before)
-    .limit(HISTORY_TABLES[table]);
-  const deletion = db
-    .deleteFrom(table)
-    .where((eb) => eb(eb.refTuple('siteNo', 'startAt'), 'in', few));
-  while ((await deletion.executeTakeFirst()).numDeletedRows > 0) {
-    await nextTurn();
-    yield;
+/** Deletes these sites' raw readings before a UTC midnight, and yields after each step. */
+export async function* deleteReadings(db, siteNos, before) {
+  const isOld = (eb) => eb('siteNo', 'in', siteNos).and('startAt', '<', before);
+  for (const rows of READINGS) yield* deleteInSteps(db, rows, isOld);
+}
+
+/** Deletes all of these sites' history, and yields after each step. */
+export async function* deleteHistory(db, siteNos) {
+  for (const rows of [...READINGS, ROLLUPS]) {
+    yield* deleteInSteps(db, rows, (eb) => eb('siteNo', 'in', siteNos));
   }
 }

@@ -1,7 +1,7 @@
 import { floorTo } from '../../domain/localTime.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/timing.js';
 import { archiveDay } from './archiving.js';
-import { deleteHistory } from './deletion.js';
+import { deleteReadings } from './deletion.js';
 import { DamagedHistoryError } from './envelope.js';
 
 const REST_MS = 15 * MINUTE_MS;
@@ -58,7 +58,7 @@ async function* pass(context) {
     if (config.retentionDays !== null) {
       const siteNos = sites.map(({ no }) => no);
       const before = floorTo(now - config.retentionDays * DAY_MS, DAY_MS);
-      for (const table of ['archives', 'blocks']) yield* deleteHistory(db, table, siteNos, before);
+      yield* deleteReadings(db, siteNos, before);
     }
     for (const site of sites) {
       yield* archiveSite(context, site, floorTo(now - ARCHIVE_AFTER_MS, DAY_MS));

@@ -1,20 +1,24 @@
 import { siteSchema } from '../../domain/schemas/site.js';
-import { MINUTE_MS } from '../../domain/timing.js';
 import { lockUser } from '../accounts/users.js';
 import { unreadAndOpenCounts } from '../alerts/alerts.js';
 import { describeRoutes } from '../http/describeRoutes.js';
 import { hashSecret, newSecret } from '../secrets.js';
 import { createSite } from './createSite.js';
 import { memberRoutes } from './memberRoutes.js';
-import { abandonSites, removeAbandonedSites } from './removal.js';
+import {
+  abandonSites,
+  removeSites,
+  runWhileCallerWaits,
+  startFinishingRemovals,
+} from './removal.js';
 import { listSites, presentSite, requireRoomForSite } from './sites.js';
 
 const route = describeRoutes('Sites');
 
 export async function siteRoutes(app, context) {
-  const { db, clock, bus, jobs, ingest } = context;
+  const { db, clock, bus, ingest } = context;
   await app.register(memberRoutes, context);
-  jobs.every(10 * MINUTE_MS, 'Finishing deletions', () => removeAbandonedSites(context));
+  startFinishingRemovals(context);
 
   async function present(site, user) {
     const alerts = await unreadAndOpenCounts(db, user.id, site.id);
@@ -78,7 +82,7 @@ export async function siteRoutes(app, context) {
         .transaction()
         .execute((trx) => abandonSites(trx, [site.id], clock.now()));
       for (const userId of userIds) bus.publish('memberships-changed', { userId });
-      await removeAbandonedSites(context);
+      await runWhileCallerWaits(context, removeSites(context, [site.id]));
       return reply.status(204).send();
     },
   );

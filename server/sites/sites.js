@@ -61,7 +61,7 @@ export async function requireRoomForSite(trx, userId) {
   }
 }
 
-/** Makes other changes to this site's members wait, on every server, until the transaction ends. */
+/** Makes other changes to this site's lists wait, on every server, until the transaction ends. */
 export async function lockSite(trx, siteId) {
   await trx
     .updateTable('sites')

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { MAX_SITES_PER_ACCOUNT } from '../../domain/limits.js';
+import { MINUTE_MS } from '../../domain/timing.js';
 import { apiClient } from '../../testing/apiClient.js';
 import { countRows } from '../../testing/countRows.js';
 import { startTestServer } from '../../testing/server.js';
@@ -105,6 +106,10 @@ test('replacing the key cuts off the gateway that has the old one', async (t) =>
 test('deleting a site removes its data and closes its sockets', async (t) => {
   const { server, owner, site, route } = await setUp(t);
   await postReports(server, site, charge(18));
+  await postReports(server, site, charge(50));
+  await postReports(server, site, charge(18));
+  await owner.put(`${route}/schedule`, { slots: [] });
+  await server.skip(2 * MINUTE_MS);
   await owner.post('/documents', documentForm({ siteId: site.id }));
   await server.restart();
   const live = await connectLive(server, await server.addMember(site, 'viewer'), site.id);
@@ -123,7 +128,7 @@ test('a deletion that a crash cut short is finished later', async (t) => {
   const { server, site } = await setUp(t);
   await abandonSites(server.context.db, [site.id], server.clock.now());
   await server.restart({ crash: true });
-  await server.skip(0);
+  await server.skip(10_000);
   assert.equal(await countRows(server, 'sites'), 0);
 });
 
