@@ -13,8 +13,8 @@ const CHALLENGE = 'E9Melhoa2OwvFrEMTJguCHaoeK1t8URWbuGJSstw-cM';
 const PHONE = { returnTo: 'solarmonitor://signed-in', codeChallenge: CHALLENGE };
 const EMAIL = 'ada@example.com';
 
-const codeIn = (text) => /\b\d{6}\b/.exec(text)[0];
-const otherThan = (code) => (code === '000000' ? '000001' : '000000');
+const codeIn = (text) => /\b\d{6,}\b/.exec(text)[0];
+const otherThan = (code) => (code[0] === '0' ? '1' : '0') + code.slice(1);
 const grantIn = ({ location }) => location.split('grant=')[1];
 
 async function submit(url, code) {
@@ -103,8 +103,8 @@ test('five wrong guesses end a code, but an incomplete one costs nothing', async
   assert.equal((await submit(url, code)).status, 410);
 });
 
-test('asking for new codes gives no more than 25 guesses a day', async (t) => {
-  const { server, ask, start } = await setUp(t);
+test('after 25 guesses in a day codes get long, and the owner can still sign in', async (t) => {
+  const { server, start } = await setUp(t);
   async function useUpCode() {
     const { url, code } = await start();
     await Promise.all(Array.from({ length: 5 }, () => submit(url, otherThan(code))));
@@ -114,17 +114,26 @@ test('asking for new codes gives no more than 25 guesses a day', async (t) => {
   const spare = await start();
   await useUpCode();
   assert.equal((await submit(spare.url, spare.code)).status, 410);
-  assert.equal((await ask()).statusCode, 429);
+
+  await useUpCode();
+  const { url, code } = await start();
+  assert.equal(code.length, 10);
+  assert.match((await submit(url, code.slice(4))).html, /10-digit code.*Enter all 10 digits/s);
+  assert.match((await submit(url, otherThan(code))).html, /4 tries left/);
+  assert.equal((await submit(url, code)).status, 303);
   await server.skip(DAY_MS);
-  assert.equal((await ask()).statusCode, 200);
+  assert.equal((await start()).code.length, 6);
 });
 
-test('codes are limited for each address and for each client network', async (t) => {
+test("codes are limited, but one client cannot use up an address's", async (t) => {
   const { server, ask } = await setUp(t);
   await server.signIn();
   const from = (client) => ({ 'x-forwarded-for': client });
   for (let n = 1; n <= 6; n += 1) {
-    assert.equal((await ask({}, from(`192.0.2.${n}`))).statusCode, n <= 5 ? 200 : 429);
+    assert.equal((await ask({}, from('198.51.100.1'))).statusCode, n <= 5 ? 200 : 429);
+  }
+  for (let n = 6; n <= 31; n += 1) {
+    assert.equal((await ask({}, from(`192.0.2.${n}`))).statusCode, n <= 30 ? 200 : 429);
   }
   for (let n = 1; n <= 31; n += 1) {
     const reply = await ask({ email: `user${n}@example.com` }, from(`2001:db8::${n}`));
@@ -228,8 +237,10 @@ test('without SMTP the code goes to the console, and the page says so', async (t
 });
 
 test('an address cannot carry a second recipient or a header', async (t) => {
-  const { ask } = await setUp(t);
-  for (const email of [`${EMAIL},bob@example.com`, `${EMAIL}\r\nBcc: bob@example.com`, '']) {
+  const { server, ask } = await setUp(t);
+  const texts = [`${EMAIL},bob@example.com`, `${EMAIL}\r\nBcc: bob@example.com`, ''];
+  for (const email of [...texts, [EMAIL], [EMAIL, 'bob@example.com'], { address: EMAIL }]) {
     assert.ok((await ask({ email })).json().error.fields.email);
   }
+  assert.equal(await countRows(server, 'signIns'), 0);
 });

@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import escapeHtml from 'escape-html';
 import { WEB_BUILD_DIR } from '../http/webApp.js';
-import { CODE_DIGITS, CODE_MINUTES } from './signIns.js';
+import { CODE_MINUTES } from './signIns.js';
 
 /** The app's typeface, from its web build. Without a build the page uses the system's. */
 function fontFaces() {
@@ -44,12 +44,12 @@ function whereToLook(email, byMail) {
     : `This server sends no e-mail, so the code for ${address} is printed on the server's console.`;
 }
 
-export const codePage = ({ email, byMail, problem }) =>
+export const codePage = ({ email, digits, byMail, problem }) =>
   page(
     'Enter your code',
     `<p>${whereToLook(email, byMail)} It works once, for ${CODE_MINUTES} minutes.</p>
 <form method="post">
-<label for="code">${CODE_DIGITS}-digit code</label>
+<label for="code">${digits}-digit code</label>
 <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required autofocus
   ${problem ? 'aria-invalid="true" aria-describedby="problem"' : ''}>
 ${problem ? `<p id="problem" role="alert">${escapeHtml(problem)}</p>` : ''}

@@ -8,7 +8,7 @@ import { createGrant, redeemGrant } from './grants.js';
 import { resolveReturnAddress, withGrant } from './returnAddress.js';
 import { createSession, endSessions } from './sessions.js';
 import { codePage, endedPage } from './signInPage.js';
-import { beginSignIn, CODE_DIGITS, CODE_MINUTES, findOpenSignIn, guessCode } from './signIns.js';
+import { beginSignIn, CODE_MINUTES, findOpenSignIn, guessCode } from './signIns.js';
 import { findOrCreateUser, isAdmitted, presentUser } from './users.js';
 
 // One subscriber gets a whole IPv6 network of this size, so it counts as one client.
@@ -42,7 +42,7 @@ export async function signInRoutes(app, context) {
   async function showPage(reply, ticket, problem) {
     const signIn = await findOpenSignIn(db, ticket, clock.now());
     if (!signIn) return sendPage(reply, 410, endedPage());
-    const html = codePage({ email: signIn.email, byMail: Boolean(mailer), problem });
+    const html = codePage({ ...signIn, byMail: Boolean(mailer), problem });
     return sendPage(reply, problem ? 422 : 200, html);
   }
 
@@ -74,8 +74,9 @@ export async function signInRoutes(app, context) {
       const { ticket } = request.params;
       const typed = request.body?.code;
       const code = typeof typed === 'string' ? typed.replace(/\D/g, '') : '';
-      if (code.length !== CODE_DIGITS) {
-        return showPage(reply, ticket, `Enter all ${CODE_DIGITS} digits of the code.`);
+      const { digits } = (await findOpenSignIn(db, ticket, clock.now())) ?? {};
+      if (code.length !== digits) {
+        return showPage(reply, ticket, `Enter all ${digits} digits of the code.`);
       }
       const { signIn, guessesLeft } = await guessCode(db, ticket, code, clock.now());
       if (guessesLeft > 0) {

@@ -3,44 +3,52 @@ import { DAY_MS, MINUTE_MS } from '../../domain/timing.js';
 import { HttpError } from '../http/errors.js';
 import { hashSecret, newSecret } from '../secrets.js';
 
-export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
 
 const GUESSES_PER_CODE = 5;
-// However many codes are asked for, this leaves a guesser under a 1% chance in a year.
-const GUESSES_PER_ADDRESS_A_DAY = 25;
+
+/*
+ * An address that has had its day's guesses gets long codes. Refusing it instead would let any
+ * stranger lock its owner out. With the limits on open codes, a guesser's chance in a whole year
+ * stays under 1%.
+ */
+const SHORT_DIGITS = 6;
+const LONG_DIGITS = 10;
+const SHORT_GUESSES_A_DAY = 25;
+
 // A sign-in that succeeds is deleted, so only unfinished ones count towards these.
-const OPEN_CODES = { email: 5, client: 30 };
+const OPEN_CODES = [
+  { sharing: ['email', 'client'], limit: 5 },
+  { sharing: ['email'], limit: 30 },
+  { sharing: ['client'], limit: 30 },
+];
 
 const openSince = (now) => now - CODE_MINUTES * MINUTE_MS;
 
 // The ticket is stored only as a hash, so a copy of the database is no help in trying all codes.
 const hashCode = (ticket, code) => hashSecret(`${ticket}:${code}`);
 
-async function guessesToday(db, email, now) {
+async function shortGuessesLeft(db, email, now) {
   const { guesses } = await db
     .selectFrom('signIns')
     .select((eb) => eb.fn.sum('guesses').as('guesses'))
     .where('email', '=', email)
     .where('createdAt', '>', now - DAY_MS)
     .executeTakeFirst();
-  return guesses ?? 0;
+  return SHORT_GUESSES_A_DAY - (guesses ?? 0);
 }
 
-async function refusalOf(db, signIn, now) {
-  if ((await guessesToday(db, signIn.email, now)) >= GUESSES_PER_ADDRESS_A_DAY) {
-    return 'Too many wrong codes for this address. Try again tomorrow.';
-  }
-  for (const [column, limit] of Object.entries(OPEN_CODES)) {
+async function hasTooManyOpen(db, signIn, now) {
+  for (const { sharing, limit } of OPEN_CODES) {
     const { count } = await db
       .selectFrom('signIns')
       .select((eb) => eb.fn.countAll().as('count'))
-      .where(column, '=', signIn[column])
+      .where((eb) => eb.and(sharing.map((column) => eb(column, '=', signIn[column]))))
       .where('createdAt', '>', openSince(now))
       .executeTakeFirst();
-    if (count > limit) return `Too many sign-in codes. Try again in ${CODE_MINUTES} minutes.`;
+    if (count > limit) return true;
   }
-  return null;
+  return false;
 }
 
 /**
@@ -50,17 +58,18 @@ async function refusalOf(db, signIn, now) {
 export async function beginSignIn(db, { admitted, ...signIn }, now) {
   const ticket = newSecret('signin');
   const ticketHash = hashSecret(ticket);
-  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+  const isShort = (await shortGuessesLeft(db, signIn.email, now)) >= GUESSES_PER_CODE;
+  const digits = isShort ? SHORT_DIGITS : LONG_DIGITS;
+  const code = String(randomInt(10 ** digits)).padStart(digits, '0');
   const codeHash = admitted ? hashCode(ticket, code) : null;
   // Counting after the insert keeps the limits true for requests that arrive together.
   await db
     .insertInto('signIns')
-    .values({ ...signIn, ticketHash, codeHash, guesses: 0, createdAt: now })
+    .values({ ...signIn, ticketHash, codeHash, digits, guesses: 0, createdAt: now })
     .execute();
-  const refusal = await refusalOf(db, signIn, now);
-  if (refusal) {
+  if (await hasTooManyOpen(db, signIn, now)) {
     await db.deleteFrom('signIns').where('ticketHash', '=', ticketHash).execute();
-    throw new HttpError(429, refusal);
+    throw new HttpError(429, `Too many sign-in codes. Try again in ${CODE_MINUTES} minutes.`);
   }
   return { ticket, code };
 }
@@ -81,10 +90,11 @@ export async function guessCode(db, ticket, code, now) {
     .updateTable('signIns')
     .set((eb) => ({ guesses: eb('guesses', '+', 1) }))
     .where(isOpen(ticket, now))
-    .returning(['email', 'guesses'])
+    .returning(['email', 'guesses', 'digits'])
     .executeTakeFirst();
   if (!open) return { guessesLeft: 0 };
-  const leftToday = GUESSES_PER_ADDRESS_A_DAY - (await guessesToday(db, open.email, now));
+  const leftToday =
+    open.digits === LONG_DIGITS ? Infinity : await shortGuessesLeft(db, open.email, now);
   if (leftToday < 0) return { guessesLeft: 0 };
 
   const signIn = await db
