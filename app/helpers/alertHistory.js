@@ -21,3 +21,15 @@ export function withLiveAlerts(fetched, heard, complete) {
   if (added.length === 0) return updated;
   return [...added, ...updated].sort((a, b) => raisedMs(b) - raisedMs(a));
 }
+
+/**
+ * The `size` alerts that follow the one with the id `before`, if that many are `known` and all have
+ * cleared. Such a page can no longer change. Otherwise null.
+ */
+export function settledPage(known, before, size) {
+  const start = known.findIndex(({ id }) => id === before) + 1;
+  const page = known.slice(start, start + size);
+  const isSettled =
+    start > 0 && page.length === size && page.every(({ state }) => state === 'cleared');
+  return isSettled ? page : null;
+}

@@ -1,4 +1,4 @@
-import { withLiveAlerts } from './alertHistory';
+import { settledPage, withLiveAlerts } from './alertHistory';
 
 const alert = (id, hour, state = 'active') => ({
   id,
@@ -25,4 +25,11 @@ test('a cleared alert never reopens, whichever source is behind', () => {
   const [open, cleared] = [alert('a', 3), alert('a', 3, 'cleared')];
   expect(withLiveAlerts([open], heard(cleared), true)).toEqual([cleared]);
   expect(withLiveAlerts([cleared], heard(open), true)).toEqual([cleared]);
+});
+
+test('only a whole page of cleared alerts is settled', () => {
+  const known = [...'abcd'].map((id) => alert(id, 1, id === 'b' ? 'acknowledged' : 'cleared'));
+  expect(ids(settledPage(known, 'b', 2))).toEqual(['c', 'd']);
+  for (const before of [null, 'a', 'c', 'unknown'])
+    expect(settledPage(known, before, 2)).toBeNull();
 });

@@ -1,8 +1,8 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { api } from '../api/client';
-import { withLiveAlerts } from '../helpers/alertHistory';
+import { settledPage, withLiveAlerts } from '../helpers/alertHistory';
 import { openAlertsQuery } from '../services/openAlerts';
 import { queryClient } from '../services/resources';
 import { useLiveMessages } from './useLiveMessages';
@@ -24,9 +24,14 @@ function useActiveAlerts(siteId) {
 
 function useAlertHistory(siteId, enabled) {
   const [heard, setHeard] = useState(new Map());
+  const pastChanged = useRef(false);
   const history = useInfiniteQuery({
     queryKey: historyKey(siteId),
-    async queryFn({ pageParam: before, signal }) {
+    async queryFn({ queryKey, pageParam: before, signal }) {
+      // A refresh, as on reconnecting, goes through every page that was read.
+      const known = queryClient.getQueryData(queryKey)?.pages.flat() ?? [];
+      const settled = !pastChanged.current && settledPage(known, before, PAGE_SIZE);
+      if (settled) return settled;
       const params = { state: 'all', limit: PAGE_SIZE, before };
       return (await api.get(`/sites/${siteId}/alerts`, { params, signal })).data;
     },
@@ -39,8 +44,12 @@ function useAlertHistory(siteId, enabled) {
   useLiveMessages('alert', ({ alert }) => {
     if (enabled && alert.siteId === siteId) setHeard((all) => new Map(all).set(alert.id, alert));
   });
-  useLiveMessages('changed', (change) => {
-    if (enabled && change.siteId === siteId && change.what === 'alerts') history.refetch();
+  useLiveMessages('changed', async (change) => {
+    if (!enabled || change.siteId !== siteId || change.what !== 'alerts') return;
+    // A gateway's backlog can add alerts anywhere in the past.
+    pastChanged.current = true;
+    await history.refetch();
+    pastChanged.current = queryClient.isFetching({ queryKey: historyKey(siteId) }) > 0;
   });
 
   // The next visit starts from the top, and refreshes one page instead of all that were read.
