@@ -31,13 +31,15 @@ export const colors = {
   backdrop: 'rgba(0, 0, 0, 0.7)',
 };
 
-/** A text colour and the wash behind it, for chips and banners. */
+const tone = (color, wash) => ({ color, wash, edge: `${color}66` });
+
+/** A text `color`, the `wash` behind it and the `edge` around it, for chips and banners. */
 export const tones = {
-  neutral: { color: colors.muted, wash: '#3D3939' },
-  accent: { color: colors.accent, wash: '#48392E' },
-  critical: { color: colors.critical, wash: '#472C2C' },
-  warning: { color: colors.warning, wash: '#453B22' },
-  good: { color: colors.good, wash: '#29402E' },
+  neutral: tone(colors.muted, '#3D3939'),
+  accent: tone(colors.accent, '#48392E'),
+  critical: tone(colors.critical, '#472C2C'),
+  warning: tone(colors.warning, '#453B22'),
+  good: tone(colors.good, '#29402E'),
 };
 
 /** Each source's `fill` with the text on it, and its `color` for lines and icons on dark. */

@@ -29,14 +29,14 @@ export function Banner({
   ...props
 }) {
   if (!message) return null;
-  const { color, wash } = tones[tone];
+  const { color, wash, edge } = tones[tone];
   const Frame = onPress ? Touchable : View;
   const behaviour = onPress ? { onPress } : { role: tone === 'critical' ? 'alert' : 'status' };
   return (
     <Frame
       {...behaviour}
       {...props}
-      style={[styles.banner, { backgroundColor: wash, borderColor: `${color}66` }, style]}
+      style={[styles.banner, { backgroundColor: wash, borderColor: edge }, style]}
     >
       <Icon name={icon ?? ICONS[tone]} color={color} />
       <View style={styles.words}>
@@ -64,13 +64,18 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   words: { flex: 1, paddingVertical: 10 },
-  headline: { flexDirection: 'row', alignItems: 'center' },
-  message: { flex: 1 },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  message: { flexGrow: 1, flexShrink: 1 },
   // The button's target reaches into the padding, so that the detail keeps the full width below.
   action: {
-    maxWidth: '50%',
     marginVertical: -10,
-    marginRight: -space.sm,
+    marginHorizontal: -space.sm,
     paddingHorizontal: space.sm,
   },
 });

@@ -12,6 +12,9 @@ const VARIANTS = {
   danger: { color: colors.critical, border: colors.critical },
 };
 
+// Faded sand would turn brown, and still draw the eye.
+const DISABLED_PRIMARY = { color: colors.text, fill: colors.outline };
+
 /** `variant` is primary, secondary, quiet or danger. While `busy` it spins and takes no taps. */
 export function Button({
   label,
@@ -24,7 +27,8 @@ export function Button({
   style,
   ...props
 }) {
-  const { color, fill = 'transparent', border = fill } = VARIANTS[variant];
+  const look = variant === 'primary' && disabled && !busy ? DISABLED_PRIMARY : VARIANTS[variant];
+  const { color, fill = 'transparent', border = fill } = look;
   return (
     <Touchable
       aria-label={label}

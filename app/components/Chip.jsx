@@ -13,6 +13,7 @@ const STATUSES = {
   online: { label: 'Online', icon: 'check-circle', tone: 'good' },
   offline: { label: 'Offline', icon: 'cloud-off-outline', tone: 'neutral' },
   alarm: { label: 'Alarm', icon: 'alert-octagon', tone: 'critical' },
+  unknown: { label: 'Unknown', icon: 'help-circle-outline', tone: 'neutral' },
 };
 
 /** A word with an icon, never colour alone. `tone` is a key of `tones`. */
@@ -32,15 +33,17 @@ export const SeverityChip = ({ severity, style }) => (
   <Chip {...SEVERITIES[severity]} style={style} />
 );
 
-/** `status` is online, offline or alarm. */
+/** `status` is online, offline, alarm or unknown. */
 export const StatusChip = ({ status, style }) => <Chip {...STATUSES[status]} style={style} />;
+
+export const ChipRow = ({ children, style }) => <View style={[styles.row, style]}>{children}</View>;
 
 /** A count on sand. Nothing shows for 0. */
 export function Badge({ count, style }) {
   if (!count) return null;
   return (
     <View style={[styles.badge, style]}>
-      <Text variant="label" color={colors.onAccent}>
+      <Text variant="label" color={colors.onAccent} maxFontSizeMultiplier={1.1}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>
@@ -58,6 +61,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   label: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   badge: {
     minWidth: 20,
     alignItems: 'center',

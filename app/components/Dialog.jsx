@@ -1,22 +1,19 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 
+import { DISCARD_QUESTION } from '../hooks/useLeaveGuard';
 import { colors, radius, space } from '../theme';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Text } from './Text';
 
-/**
- * Asks before something happens. Children, such as a Field, go under the message, and `error` is
- * the text of a failed attempt. Without `onConfirm` it has only the cancel button.
- */
-export function Dialog({
-  visible,
+function Sheet({
   title,
   message,
   children,
   error,
-  confirmLabel = 'OK',
+  confirmLabel,
   cancelLabel = 'Cancel',
   danger,
   busy,
@@ -25,9 +22,44 @@ export function Dialog({
   onCancel,
 }) {
   return (
+    <View style={styles.sheet}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <Text variant="heading" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        {message ? <Text color={colors.muted}>{message}</Text> : null}
+        {children}
+        <Banner tone="critical" message={error} />
+        <View style={styles.buttons}>
+          <Button label={cancelLabel} variant="quiet" onPress={onCancel} style={styles.button} />
+          <Button
+            label={confirmLabel}
+            variant={danger ? 'danger' : 'primary'}
+            busy={busy}
+            disabled={confirmDisabled}
+            onPress={onConfirm}
+            style={styles.button}
+          />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+/**
+ * Asks before something happens. Children, such as a Field, go under the `message`, and `error` is
+ * the text of a failed attempt. While `unsaved`, it asks again before it closes.
+ */
+export function Dialog({ visible, unsaved, onCancel, ...content }) {
+  const [leaving, setLeaving] = useState(false);
+  // The second question takes the first one's place, because iOS shows one modal at a time.
+  const shown = leaving
+    ? { ...DISCARD_QUESTION, danger: true, onConfirm: onCancel, onCancel: () => setLeaving(false) }
+    : { ...content, onCancel: unsaved && !content.busy ? () => setLeaving(true) : onCancel };
+  return (
     <Modal
       isVisible={Boolean(visible)}
-      aria-label={title}
+      aria-label={shown.title}
       animationIn="fadeIn"
       animationOut="fadeOut"
       animationInTiming={150}
@@ -36,32 +68,10 @@ export function Dialog({
       backdropColor={colors.backdrop}
       backdropOpacity={1}
       avoidKeyboard
-      onBackButtonPress={onCancel}
-      onBackdropPress={onCancel}
+      onBackButtonPress={shown.onCancel}
+      onBackdropPress={shown.onCancel}
     >
-      <View style={styles.sheet}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Text variant="heading" role="heading" aria-level={2}>
-            {title}
-          </Text>
-          {message ? <Text color={colors.muted}>{message}</Text> : null}
-          {children}
-          <Banner tone="critical" message={error} />
-          <View style={styles.buttons}>
-            <Button label={cancelLabel} variant="quiet" onPress={onCancel} style={styles.button} />
-            {onConfirm ? (
-              <Button
-                label={confirmLabel}
-                variant={danger ? 'danger' : 'primary'}
-                busy={busy}
-                disabled={confirmDisabled}
-                onPress={onConfirm}
-                style={styles.button}
-              />
-            ) : null}
-          </View>
-        </ScrollView>
-      </View>
+      <Sheet {...shown} />
     </Modal>
   );
 }

@@ -43,7 +43,7 @@ export const FigureRow = ({ children, style }) => (
 
 const styles = StyleSheet.create({
   number: { fontVariant: ['tabular-nums'] },
-  figure: { minWidth: '33.3%', maxWidth: '100%', paddingRight: space.xs, gap: 2 },
+  figure: { minWidth: '33.3%', maxWidth: '100%', paddingRight: space.sm, gap: 2 },
   label: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   labelText: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },

@@ -1,11 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useWideLayout } from '../hooks/useWideLayout';
 import { space } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+// A longer title would take two lines on a phone, so it is set smaller.
+const LONG_TITLE = 20;
+
 /** A screen's title. `subtitle` is text or an element, and `actions` sit at the far end. */
 export function Header({ title, subtitle, onBack, actions, style }) {
+  const isLong = !useWideLayout() && title?.length > LONG_TITLE;
   return (
     <View style={[styles.header, style]}>
       {onBack ? (
@@ -23,11 +28,17 @@ export function Header({ title, subtitle, onBack, actions, style }) {
           role="heading"
           aria-level={1}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          style={isLong && styles.longTitle}
         >
           {title}
         </Text>
-        {typeof subtitle === 'string' ? <Text variant="caption">{subtitle}</Text> : subtitle}
+        {typeof subtitle === 'string' ? (
+          <Text variant="caption" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle
+        )}
       </View>
       {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>
@@ -38,5 +49,6 @@ const styles = StyleSheet.create({
   header: { minHeight: 72, flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
   back: { marginLeft: -space.md },
   words: { flex: 1 },
+  longTitle: { fontSize: 18, lineHeight: 24 },
   actions: { flexDirection: 'row', alignItems: 'center', marginLeft: space.sm },
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout, space } from '../theme';
 import { Header } from './Header';
+import { Pinned } from './Text';
 
 /** The margins and greatest width of a screen's content. A list gives it to its content container. */
 export const pageStyle = (wide) => [styles.page, wide && styles.widePage];
@@ -63,14 +64,16 @@ export function Screen({
     >
       {title ? (
         <View style={[page, styles.top]}>
-          <Header
-            title={title}
-            subtitle={subtitle}
-            actions={actions}
-            onBack={onBack === undefined ? goBack : onBack}
-            style={styles.header}
-          />
-          {banner}
+          <Pinned>
+            <Header
+              title={title}
+              subtitle={subtitle}
+              actions={actions}
+              onBack={onBack === undefined ? goBack : onBack}
+              style={styles.header}
+            />
+            {banner}
+          </Pinned>
         </View>
       ) : null}
       {scroll ? (
@@ -89,8 +92,8 @@ export function Screen({
         <View style={styles.fill}>{children}</View>
       )}
       {footer ? (
-        <View style={[page, styles.footer, { paddingBottom: space.md + bottomInset }]}>
-          {footer}
+        <View style={[pageStyle(), styles.footer, { paddingBottom: space.md + bottomInset }]}>
+          <Pinned>{footer}</Pinned>
         </View>
       ) : null}
     </KeyboardAvoidingView>

@@ -1,6 +1,7 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLargeText } from '../hooks/useLargeText';
 import { colors, radius, space } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -56,6 +57,7 @@ export function Row({
   style,
   ...props
 }) {
+  const stacked = useLargeText();
   const Line = onPress ? Touchable : View;
   const alarmColor = danger ? colors.critical : undefined;
   return (
@@ -63,17 +65,19 @@ export function Row({
       {icon ? (
         <Icon name={icon} size={22} color={alarmColor ?? (dimmed ? colors.dim : iconColor)} />
       ) : null}
-      <View style={styles.words}>
-        <Text variant="strong" color={alarmColor}>
-          {label}
-        </Text>
-        {detail ? <Text variant="caption">{detail}</Text> : null}
+      <View style={[styles.text, !stacked && styles.beside]}>
+        <View style={!stacked && styles.words}>
+          <Text variant="strong" color={alarmColor}>
+            {label}
+          </Text>
+          {detail ? <Text variant="caption">{detail}</Text> : null}
+        </View>
+        {value == null ? null : (
+          <Text color={dimmed ? colors.dim : colors.muted} style={!stacked && styles.value}>
+            {value}
+          </Text>
+        )}
       </View>
-      {value == null ? null : (
-        <Text color={dimmed ? colors.dim : colors.muted} style={styles.value}>
-          {value}
-        </Text>
-      )}
       {children}
       {chevron ? <Icon name="chevron-right" color={colors.muted} style={styles.chevron} /> : null}
     </Line>
@@ -92,7 +96,9 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: 10,
   },
+  text: { flex: 1 },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  value: { maxWidth: '50%', textAlign: 'right' },
   chevron: { marginHorizontal: -space.xs },
 });

@@ -1,13 +1,27 @@
+import { createContext, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { colors, typography } from '../theme';
 
 const QUIET_VARIANTS = ['caption', 'tiny'];
 
+const PINNED_TEXT_SCALE = 1.3;
+
+const ScaleLimit = createContext(undefined);
+
+/** For what does not scroll. Its text grows only a little, or large text would leave no content. */
+export const Pinned = ({ children }) => (
+  <ScaleLimit value={PINNED_TEXT_SCALE}>{children}</ScaleLimit>
+);
+
 /** `variant` is a key of `typography`, and `color` a theme colour. Captions are muted by default. */
 export function Text({ variant = 'body', color, style, ...props }) {
   const usualColor = QUIET_VARIANTS.includes(variant) ? colors.muted : colors.text;
   return (
-    <NativeText {...props} style={[typography[variant], { color: color ?? usualColor }, style]} />
+    <NativeText
+      maxFontSizeMultiplier={useContext(ScaleLimit)}
+      {...props}
+      style={[typography[variant], { color: color ?? usualColor }, style]}
+    />
   );
 }

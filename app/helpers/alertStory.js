@@ -36,6 +36,12 @@ export function ruleOfAlert({ source, metric, comparator, threshold }) {
   return source === 'rule' ? { metric, comparator, value: threshold } : null;
 }
 
+/** "Battery 1 charge below 20%". The summary's value at the crossing would pass for the present one. */
+export function headlineOf(alert) {
+  const rule = ruleOfAlert(alert);
+  return rule ? `${alert.deviceName} ${ruleText(rule)}` : alert.summary;
+}
+
 export const adviceFor = ({ code }) =>
   Object.hasOwn(ADVICE, code) ? ADVICE[code] : DEVICE_ALARM_ADVICE;
 
@@ -49,6 +55,14 @@ export const openFor = ({ raisedAt, clearedAt }, now) =>
 function crossedValueText(rule, value) {
   const decimals = [1, 2].find((count) => value.toFixed(count) !== rule.value.toFixed(count));
   return readingText(rule.metric, value, decimals ?? 3);
+}
+
+/** "lowest 9%" for a rule's alert that is over, and otherwise null. */
+export function outcomeOf(alert) {
+  const rule = ruleOfAlert(alert);
+  if (!rule || alert.state !== 'cleared') return null;
+  const worst = crossedValueText(rule, alert.worstValue ?? alert.value);
+  return `${worstLabel(alert).toLowerCase()} ${worst}`;
 }
 
 function recoveryText(rule) {

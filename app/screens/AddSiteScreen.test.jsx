@@ -1,13 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { aReading, aSite } from '../testing/fixtures';
+import { press } from '../testing/interact';
 import { refusal, UNREACHABLE } from '../testing/memoryServer';
-import { renderScreen, settle } from '../testing/renderScreen';
+import { renderScreen } from '../testing/renderScreen';
 import { AddSiteScreen } from './AddSiteScreen';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-
-const press = (name) => settle(() => fireEvent.press(screen.getByRole('button', { name })));
 
 async function fillIn(answer = { ...aSite({ id: 'new' }), gatewayKey: 'KEY' }) {
   const app = await renderScreen(AddSiteScreen, { routes: { 'POST /sites': answer } });

@@ -1,3 +1,4 @@
+import { mayActAs } from '@solar-monitor/domain/roles.js';
 import { MINUTE_MS } from '@solar-monitor/domain/timing.js';
 
 import { AcknowledgeAlert, CauseLink } from '../components/alerts/AlertActions';
@@ -13,6 +14,7 @@ import { adviceFor } from '../helpers/alertStory';
 import { useOpenAlerts } from '../hooks/useOpenAlerts';
 import { useResource } from '../hooks/useResource';
 import { useSite } from '../hooks/useSite';
+import { useWideLayout } from '../hooks/useWideLayout';
 import { colors } from '../theme';
 
 // No live event tells of a new worst value.
@@ -32,19 +34,26 @@ export function AlertScreen({ route, navigation }) {
   const { siteId, alertId } = route.params;
   const site = useSite(siteId);
   const resource = useAlert(siteId, alertId);
+  const alert = resource.data;
+  const isWide = useWideLayout();
+  // On a phone it is pinned, since the chart and the timeline would push it out of sight.
+  const acknowledge = alert?.state === 'active' && mayActAs('operator', site) && (
+    <AcknowledgeAlert alert={alert} />
+  );
   return (
     <Screen
       wide
-      title={resource.data?.title ?? 'Alert'}
-      subtitle={[site.name, resource.data?.deviceName].filter(Boolean).join(' · ')}
+      title={alert?.title ?? 'Alert'}
+      subtitle={[site.name, alert?.deviceName].filter(Boolean).join(' · ')}
       onRefresh={resource.refetch}
       banner={<ConnectionBanner siteId={siteId} />}
+      footer={!isWide && acknowledge}
     >
       <Loaded resource={resource}>
-        {(alert) => (
+        {() => (
           <Columns>
+            <AlertSummary alert={alert} timezone={site.timezone} />
             <>
-              <AlertSummary alert={alert} timezone={site.timezone} />
               {alert.state !== 'cleared' && (
                 <Card>
                   <Text color={colors.muted}>
@@ -53,10 +62,8 @@ export function AlertScreen({ route, navigation }) {
                   </Text>
                 </Card>
               )}
-            </>
-            <>
               <AlertTimeline alert={alert} site={site} />
-              <AcknowledgeAlert alert={alert} site={site} />
+              {isWide && acknowledge}
               <CauseLink alert={alert} site={site} navigation={navigation} />
             </>
           </Columns>

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { curveOf, layOutCharts } from '../testing/charts';
 import { aDevice, anAlert, aReading, aRule, aSite } from '../testing/fixtures';
+import { press } from '../testing/interact';
 import { refusal } from '../testing/memoryServer';
 import { renderScreen } from '../testing/renderScreen';
 import { AlertScreen } from './AlertScreen';
@@ -25,7 +26,8 @@ async function open(fields, routes) {
 }
 
 const reading = (values) => aReading({ devices: [{ id: 'device-1', ...values }] });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+beforeEach(() => jest.useFakeTimers());
 
 test('shows the figures, the crossing and the clear band, and leads to the rule', async () => {
   const { navigation } = await open();

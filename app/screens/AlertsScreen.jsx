@@ -8,6 +8,7 @@ import { Button } from '../components/Button';
 import { pageStyle, PullToRefresh, Screen } from '../components/Screen';
 import { Segmented } from '../components/Segmented';
 import { EmptyState, Loaded, LoadingState } from '../components/States';
+import { Pinned } from '../components/Text';
 import { useAlertList } from '../hooks/useAlertList';
 import { useIsLive } from '../hooks/useFreshness';
 import { useSite } from '../hooks/useSite';
@@ -74,50 +75,50 @@ export function AlertsScreen({ route, navigation }) {
   return (
     <Screen scroll={false}>
       <View style={[pageStyle(true), styles.toolbar]}>
-        <Segmented
-          label="Show alerts"
-          options={FILTERS}
-          value={filter}
-          onChange={setFilter}
-          style={styles.filter}
-        />
-        <Button
-          compact
-          variant="secondary"
-          icon="tune-variant"
-          label="Thresholds"
-          onPress={() => navigation.navigate('Thresholds', { siteId })}
-        />
-      </View>
-      <Loaded resource={list}>
-        {(alerts) => (
-          <FlatList
-            key={`${filter} ${wide}`}
-            numColumns={wide ? 2 : 1}
-            columnWrapperStyle={wide ? styles.pair : undefined}
-            testID="alert-list"
-            data={alerts}
-            keyExtractor={idOf}
-            renderItem={({ item }) => (
-              <View style={wide && styles.half}>
-                <AlertItem
-                  alert={item}
-                  timezone={site.timezone}
-                  mayAcknowledge={mayAcknowledge}
-                  onOpen={openAlert}
-                />
-              </View>
-            )}
-            windowSize={9}
-            onEndReached={loadOlder}
-            onEndReachedThreshold={4}
-            ListEmptyComponent={<NoAlerts siteId={siteId} filter={filter} />}
-            ListFooterComponent={<NextPage list={list} />}
-            refreshControl={<PullToRefresh onRefresh={list.refetch} />}
-            contentContainerStyle={[pageStyle(true), styles.list]}
+        <Pinned>
+          <Segmented
+            label="Show alerts"
+            options={FILTERS}
+            value={filter}
+            onChange={setFilter}
+            style={styles.filter}
           />
+          <Button
+            compact
+            variant="secondary"
+            icon="tune-variant"
+            label="Thresholds"
+            onPress={() => navigation.navigate('Thresholds', { siteId })}
+          />
+        </Pinned>
+      </View>
+      <FlatList
+        key={`${filter} ${wide}`}
+        numColumns={wide ? 2 : 1}
+        columnWrapperStyle={wide ? styles.pair : undefined}
+        testID="alert-list"
+        data={list.data}
+        keyExtractor={idOf}
+        renderItem={({ item }) => (
+          <View style={wide && styles.half}>
+            <AlertItem
+              alert={item}
+              timezone={site.timezone}
+              mayAcknowledge={mayAcknowledge}
+              onOpen={openAlert}
+            />
+          </View>
         )}
-      </Loaded>
+        windowSize={9}
+        onEndReached={loadOlder}
+        onEndReachedThreshold={4}
+        ListEmptyComponent={
+          <Loaded resource={list}>{() => <NoAlerts siteId={siteId} filter={filter} />}</Loaded>
+        }
+        ListFooterComponent={<NextPage list={list} />}
+        refreshControl={<PullToRefresh onRefresh={list.refetch} />}
+        contentContainerStyle={[pageStyle(true), styles.list]}
+      />
     </Screen>
   );
 }

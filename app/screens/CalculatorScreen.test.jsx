@@ -13,6 +13,8 @@ async function fillIn() {
   await type('Tariff', '0,25');
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('the estimate follows the fields, and goes to Feedback', async () => {
   const { navigation } = await renderScreen(CalculatorScreen);
   expect(screen.getByLabelText('Daily yield unknown')).toBeOnTheScreen();

@@ -10,6 +10,7 @@ import { Text } from '../components/Text';
 import { lastDays } from '../helpers/chartDates';
 import { whenText } from '../helpers/formatTime';
 import { datesTitle, datesToSpan, spanParams } from '../helpers/siteCalendar';
+import { localTimeLabel } from '../helpers/zoneText';
 import { useHistory } from '../hooks/useHistory';
 import { useSite } from '../hooks/useSite';
 import { useSiteToday } from '../hooks/useSiteToday';
@@ -47,7 +48,7 @@ export function ChartsScreen({ route }) {
   const facts = [
     datesTitle(dates),
     MEANS[granularity],
-    `${timezone.split('/').at(-1).replaceAll('_', ' ')} time`,
+    localTimeLabel(timezone),
     telemetry.outdated && `as of ${whenText(telemetry.fetchedAt, timezone, telemetry.now)}`,
   ];
 

@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { layOutCharts } from '../testing/charts';
 import { aDevice, anAlert, aRule, aSite } from '../testing/fixtures';
+import { press } from '../testing/interact';
 import { renderScreen, settle } from '../testing/renderScreen';
 import { ChartsScreen } from './ChartsScreen';
 
@@ -23,12 +25,10 @@ function open(routes) {
   });
 }
 
-const choose = (name) => settle(() => fireEvent.press(screen.getByRole('radio', { name })));
-
 test('each preset asks for the site’s own days, at its granularity', async () => {
   const { server } = await open();
-  await choose('7 days');
-  await choose('30 days');
+  await press('7 days', 'radio');
+  await press('30 days', 'radio');
   const to = '2026-07-14T14:30:00.000Z';
   expect(server.callsTo(TELEMETRY).map(({ params }) => params)).toEqual([
     { from: '2026-07-13T14:30:00.000Z', to, granularity: '5min' },
@@ -49,6 +49,20 @@ test('the temperature chart has only the batteries’ enabled thresholds and the
   });
   const summary = 'Battery temperature. Temperature 30 °C. Threshold at 45 °C. 1 alert.';
   expect(await screen.findByLabelText(summary)).toBeTruthy();
+});
+
+test('every alert of the range is counted, and those on one spot share a mark', async () => {
+  const alerts = Array.from({ length: 2500 }, (_, index) =>
+    anAlert({ id: `alert-${index}`, raisedAt: '2026-07-14T02:00:00Z' }),
+  );
+  function page({ params: { before, limit } }) {
+    const start = alerts.findIndex(({ id }) => id === before) + 1;
+    return alerts.slice(start, start + limit);
+  }
+  await open({ 'GET /sites/site-1/alerts': page });
+  expect(await screen.findByText('2,500 alerts')).toBeTruthy();
+  layOutCharts();
+  expect(screen.getAllByTestId('alert-mark')).toHaveLength(1);
 });
 
 test('a range without readings says so', async () => {

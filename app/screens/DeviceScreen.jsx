@@ -2,6 +2,7 @@ import { mayActAs } from '@solar-monitor/domain/roles.js';
 
 import { api } from '../api/client';
 import { Button } from '../components/Button';
+import { Columns } from '../components/Columns';
 import {
   DeviceCondition,
   DeviceIdentity,
@@ -10,8 +11,8 @@ import {
 } from '../components/controls/DeviceFacts';
 import { EmergencyStop } from '../components/controls/EmergencyStop';
 import { Screen } from '../components/Screen';
-import { ConfirmAction } from '../components/settings/ConfirmAction';
-import { Shareable } from '../components/share/Shareable';
+import { ConfirmAction } from '../components/ConfirmAction';
+import { ShareButton } from '../components/ShareButton';
 import { ConnectionBanner } from '../components/connection/ConnectionBanner';
 import { EmptyState, Loaded } from '../components/States';
 import { useAction } from '../hooks/useAction';
@@ -43,14 +44,24 @@ function DeviceDetails({ site, device, onRetired }) {
   // While the app is offline every device looks so, which is no reason to offer this.
   const mayRetire = !useOffline() && !device.online && mayActAs('operator', site);
   const period = device.lastSeen ? stampText(device.lastSeen, timezone) : 'Not reported yet';
+  const condition = <DeviceCondition device={device} />;
+  const readings = <DeviceReadings {...facts} />;
+  const identity = <DeviceIdentity {...facts} />;
   return (
     <>
-      <Shareable siteId={site.id} title={device.name} period={period}>
-        <DeviceCondition device={device} />
-        <DeviceReadings {...facts} />
-        <DeviceIdentity {...facts} />
-      </Shareable>
-      {mayRetire ? <RetireDevice device={device} onRetired={onRetired} /> : null}
+      {condition}
+      <Columns>
+        {readings}
+        <>
+          {identity}
+          <ShareButton siteId={site.id} title={device.name} period={period}>
+            {condition}
+            {readings}
+            {identity}
+          </ShareButton>
+          {mayRetire ? <RetireDevice device={device} onRetired={onRetired} /> : null}
+        </>
+      </Columns>
     </>
   );
 }
@@ -60,14 +71,19 @@ export function DeviceScreen({ route, navigation }) {
   const site = useSite(siteId);
   const devices = useDevices(siteId);
   const device = devices.data?.find(({ id }) => id === deviceId);
+  const stop = device && <EmergencyStop device={device} timezone={site.timezone} />;
+  // A viewer has no button to keep within reach, only the news of a stop.
+  const isPinned = mayActAs('operator', site);
 
   return (
     <Screen
+      wide
       title={device?.name ?? 'Device'}
       subtitle={site.name}
       banner={<ConnectionBanner siteId={siteId} />}
-      footer={device && <EmergencyStop device={device} timezone={site.timezone} />}
+      footer={isPinned && stop}
     >
+      {!isPinned && stop}
       <Loaded resource={devices}>
         {() =>
           device ? (
@@ -77,7 +93,7 @@ export function DeviceScreen({ route, navigation }) {
               icon="archive-outline"
               tone="neutral"
               title="This device is no longer listed"
-              message="It has been retired. Its history stays in the site's charts and reports."
+              message="It has been retired. Its history stays in the site’s charts and reports."
             />
           )
         }

@@ -17,6 +17,8 @@ const open = (device, routes) =>
     routes: { [DEVICES]: [aDevice(device)], [NEWEST_STOP]: { push: null }, ...routes },
   });
 
+beforeEach(() => jest.useFakeTimers());
+
 test('a device shows what it is, and follows its readings', async () => {
   const { emit } = await open();
   for (const fact of ['Battery', 'Pack 10', 'B1', '1.2', 'Online', '54%', '24.5 °C', '1.2 kW']) {
@@ -34,6 +36,13 @@ test('Acceptance check 8: an offline device is dimmed, dated and cannot be stopp
   expect(screen.getByText('Device not connected')).toBeTruthy();
   expect(screen.getByText('Telemetry as of 1 Mar 2026, 09:30')).toBeTruthy();
   expect(screen.getByText('54%')).toHaveStyle({ color: colors.dim });
+});
+
+test('cut off from the server, the app does not claim that the device is offline', async () => {
+  const { goOffline } = await open();
+  await goOffline();
+  expect(screen.getByText('Unknown')).toBeTruthy();
+  expect(screen.queryByText('Retire device')).toBeNull();
 });
 
 test('a stop needs the word STOP, and then shows how it stands', async () => {

@@ -6,7 +6,7 @@ import { ConnectionBanner } from '../components/connection/ConnectionBanner';
 import { PdfView } from '../components/documents/PdfView';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
-import { ConfirmAction } from '../components/settings/ConfirmAction';
+import { ConfirmAction } from '../components/ConfirmAction';
 import { Loaded } from '../components/States';
 import { documentDetail } from '../helpers/documentText';
 import { useAction } from '../hooks/useAction';

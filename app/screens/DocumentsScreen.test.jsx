@@ -8,7 +8,7 @@ import { documentFile } from '../services/files';
 import { storedFileUri } from '../services/fileStore';
 import { endSession } from '../services/session';
 import { aSite } from '../testing/fixtures';
-import { press } from '../testing/interact';
+import { press, type } from '../testing/interact';
 import { renderScreen, settle } from '../testing/renderScreen';
 import { DocumentsScreen } from './DocumentsScreen';
 import { DocumentViewerScreen } from './DocumentViewerScreen';
@@ -47,19 +47,25 @@ const openViewer = (routes) =>
     routes: { 'GET /documents/doc-1': MANUAL, ...routes },
   });
 
+beforeEach(() => jest.useFakeTimers());
+
 test('a viewer sees the empty state, and no way to upload', async () => {
   await openList({ 'GET /documents': [], 'GET /sites': [aSite({ role: 'viewer' })] });
   expect(screen.getByText('No documents yet')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add document' })).toBeNull();
 });
 
-test('a picked file is uploaded under its own name, and then listed', async () => {
+test('a picked file is renamed, uploaded and then listed', async () => {
   const { server } = await openList({ 'GET /documents': [] });
   server.routes['POST /documents'] = () => (server.routes['GET /documents'] = [MANUAL]);
   getDocumentAsync.mockResolvedValue({
-    assets: [{ uri: 'file:///a', name: 'Lease.pdf', size: 9 }],
+    assets: [{ uri: 'file:///a', name: 'scan1.pdf', size: 9 }],
   });
   await press('Add document');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('scan1');
+  await type('Title', 'Lease');
+  await press('Cancel');
+  await press('Keep editing');
   await press('Upload');
   expect(Object.fromEntries(server.callsTo('POST /documents')[0].body)).toMatchObject({
     title: 'Lease',

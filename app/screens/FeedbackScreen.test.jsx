@@ -29,6 +29,8 @@ function open(params) {
   return renderScreen(FeedbackScreen, { params, routes });
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('a calculator result is attached once, and shows in the thread', async () => {
   const { server } = await open(INPUTS);
   expect(screen.getByText('No messages yet')).toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import { useReducer } from 'react';
 
+import { Columns } from '../components/Columns';
 import { PlanStatus } from '../components/controls/PlanStatus';
 import { StrategyForm } from '../components/controls/StrategyForm';
 import { Screen } from '../components/Screen';
@@ -21,13 +22,17 @@ function StrategyFacts({ strategy }) {
     );
   }
   return (
-    <Section>
-      <Row label="Enabled" value={strategy.enabled ? 'Yes' : 'No'} />
-      <Row label="Start SOC" value={percentText(strategy.startSocPct)} />
-      <Row label="Stop SOC" value={percentText(strategy.stopSocPct)} />
-      <Row label="Rated power" value={`${strategy.ratedKw} kW`} />
-      <Row label="Max output" value={percentText(strategy.maxOutputPct)} />
-    </Section>
+    <Columns>
+      <Section title="When it runs">
+        <Row label="Enabled" value={strategy.enabled ? 'Yes' : 'No'} />
+        <Row label="Start SOC" value={percentText(strategy.startSocPct)} />
+        <Row label="Stop SOC" value={percentText(strategy.stopSocPct)} />
+      </Section>
+      <Section title="Power">
+        <Row label="Rated power" value={`${strategy.ratedKw} kW`} />
+        <Row label="Max output" value={percentText(strategy.maxOutputPct)} />
+      </Section>
+    </Columns>
   );
 }
 
@@ -40,6 +45,7 @@ export function GeneratorScreen({ route }) {
 
   return (
     <Screen
+      wide
       title="Generator strategy"
       subtitle={site.name}
       banner={<ConnectionBanner siteId={siteId} />}

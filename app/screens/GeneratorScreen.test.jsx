@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { aPush, button, tap } from '../testing/controls';
 import { aSite } from '../testing/fixtures';
+import { type } from '../testing/interact';
 import { UNREACHABLE } from '../testing/memoryServer';
-import { renderScreen, settle } from '../testing/renderScreen';
+import { renderScreen } from '../testing/renderScreen';
 import { GeneratorScreen } from './GeneratorScreen';
 
 const GET = 'GET /sites/site-1/generator';
@@ -23,8 +24,7 @@ const open = (routes) =>
     routes: { [GET]: applied(), ...routes },
   });
 
-const type = (label, text) =>
-  settle(() => fireEvent.changeText(screen.getByLabelText(label), text), 0);
+beforeEach(() => jest.useFakeTimers());
 
 test('Acceptance check 6: start 30 and stop 35 is refused before anything is sent', async () => {
   const { server } = await open();

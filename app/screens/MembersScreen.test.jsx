@@ -16,6 +16,8 @@ const open = (routes) =>
     routes: { [`GET ${LIST}`]: [ME, ADA], ...routes },
   });
 
+beforeEach(() => jest.useFakeTimers());
+
 test("adding a member shows the server's refusal beside the address, then the new list", async () => {
   const { server } = await open({
     [`POST ${LIST}`]: refusal(422, 'No', { email: 'Already here' }),
@@ -30,6 +32,20 @@ test("adding a member shows the server's refusal beside the address, then the ne
   };
   await press('Add');
   expect(screen.getByText('bob@example.com')).toBeOnTheScreen();
+});
+
+test('closing the dialog asks first, but only once something is typed', async () => {
+  await open();
+  await press('Add member');
+  await press('Cancel');
+  await press('Add member');
+  await type('E-mail', 'bob@exa');
+  await press('Cancel');
+  await press('Keep editing');
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('bob@exa');
+  await press('Cancel');
+  await press('Discard');
+  expect(screen.queryByText(/E-mail|Discard/)).toBeNull();
 });
 
 test('removing a member asks first, and shows a refusal', async () => {

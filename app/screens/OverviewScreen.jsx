@@ -11,7 +11,7 @@ import { FlowDiagram } from '../components/overview/FlowDiagram';
 import { Screen } from '../components/Screen';
 import { Row, Section } from '../components/Section';
 import { Loaded } from '../components/States';
-import { TodayCard } from '../components/TodayCard';
+import { TodayCard } from '../components/overview/TodayCard';
 import { whenText } from '../helpers/formatTime';
 import { missingReadingsText } from '../helpers/powerFlows';
 import { useDevices } from '../hooks/useDevices';
@@ -69,15 +69,35 @@ function Equipment({ site, onOpen }) {
   );
 }
 
-function ControlRow(props) {
-  return <Row {...props} disabled={useOffline()} />;
+function SiteLinks({ site, onOpen }) {
+  // For a viewer these two lead only to something to read, which works offline too.
+  const controlsOff = useOffline() && mayActAs('operator', site);
+  const link = (screen) => ({ onPress: () => onOpen(screen) });
+  return (
+    <Section title="Site">
+      <Row icon="tune-variant" label="Thresholds" {...link('Thresholds')} />
+      <Row
+        icon="calendar-clock"
+        label="Storage schedule"
+        disabled={controlsOff}
+        {...link('Schedule')}
+      />
+      <Row
+        icon="engine-outline"
+        label="Generator strategy"
+        disabled={controlsOff}
+        {...link('Generator')}
+      />
+      <Row icon="folder-outline" label="Documents" {...link('Documents')} />
+      <Row icon="cog-outline" label="Site settings" {...link('SiteSettings')} />
+    </Section>
+  );
 }
 
 export function OverviewScreen({ route, navigation }) {
   const { siteId } = route.params;
   const site = useSite(siteId);
   const open = (screen, params) => navigation.navigate(screen, { siteId, ...params });
-  const mayControl = mayActAs('operator', site);
 
   return (
     <Screen wide onRefresh={refreshEverything}>
@@ -91,24 +111,7 @@ export function OverviewScreen({ route, navigation }) {
         <>
           <TodayCard siteId={siteId} />
           <Equipment site={site} onOpen={({ id }) => open('Device', { deviceId: id })} />
-          <Section title="Site">
-            {mayControl && (
-              <ControlRow
-                icon="calendar-clock"
-                label="Storage schedule"
-                onPress={() => open('Schedule')}
-              />
-            )}
-            {mayControl && (
-              <ControlRow
-                icon="engine-outline"
-                label="Generator strategy"
-                onPress={() => open('Generator')}
-              />
-            )}
-            <Row icon="folder-outline" label="Documents" onPress={() => open('Documents')} />
-            <Row icon="cog-outline" label="Site settings" onPress={() => open('SiteSettings')} />
-          </Section>
+          <SiteLinks site={site} onOpen={open} />
         </>
       </Columns>
     </Screen>

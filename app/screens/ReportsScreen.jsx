@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Columns } from '../components/Columns';
 import { IconButton } from '../components/IconButton';
-import { ReportCards } from '../components/reports/ReportCards';
+import { EnergyCard, SavingsCard } from '../components/reports/ReportCards';
 import { Screen } from '../components/Screen';
 import { Segmented } from '../components/Segmented';
-import { Shareable } from '../components/share/Shareable';
+import { ShareButton } from '../components/ShareButton';
 import { EmptyState, Loaded } from '../components/States';
 import { Text } from '../components/Text';
 import { EARLIEST_DATE } from '../helpers/chartDates';
@@ -40,42 +41,55 @@ export function ReportsScreen({ route }) {
     setPastDate(next < today ? next : null);
   }
 
-  const show = (report) =>
-    report?.coveragePct > 0 ? (
-      <Shareable siteId={site.id} title={TITLES[period]} period={title}>
-        <ReportCards
-          report={report}
-          asOf={report.inProgress && whenText(resource.fetchedAt, site.timezone, resource.now)}
+  function show(report) {
+    if (!report?.coveragePct) {
+      return (
+        <EmptyState
+          icon="file-chart-outline"
+          title={`No readings for this ${period}`}
+          message={`Choose another ${period}, or check that the site’s gateway is connected.`}
         />
-      </Shareable>
-    ) : (
-      <EmptyState
-        icon="file-chart-outline"
-        title={`No readings for this ${period}`}
-        message={`Choose another ${period}, or check that the site’s gateway is connected.`}
-      />
+      );
+    }
+    const asOf = report.inProgress && whenText(resource.fetchedAt, site.timezone, resource.now);
+    const energy = <EnergyCard report={report} asOf={asOf} />;
+    const savings = <SavingsCard report={report} />;
+    return (
+      <Columns>
+        {energy}
+        <>
+          {savings}
+          <ShareButton siteId={site.id} title={TITLES[period]} period={title}>
+            {energy}
+            {savings}
+          </ShareButton>
+        </>
+      </Columns>
     );
+  }
 
   return (
-    <Screen onRefresh={resource.refetch}>
-      <Segmented label="Report period" options={PERIODS} value={period} onChange={setPeriod} />
-      <View style={styles.stepper}>
-        <IconButton
-          icon="chevron-left"
-          label={`Previous ${period}`}
-          disabled={from <= EARLIEST_DATE}
-          onPress={() => step(-1)}
-        />
-        <Text variant="strong" aria-live="polite" style={styles.period}>
-          {title}
-        </Text>
-        <IconButton
-          icon="chevron-right"
-          label={`Next ${period}`}
-          disabled={to >= today}
-          onPress={() => step(1)}
-        />
-      </View>
+    <Screen wide onRefresh={resource.refetch}>
+      <Columns>
+        <Segmented label="Report period" options={PERIODS} value={period} onChange={setPeriod} />
+        <View style={styles.stepper}>
+          <IconButton
+            icon="chevron-left"
+            label={`Previous ${period}`}
+            disabled={from <= EARLIEST_DATE}
+            onPress={() => step(-1)}
+          />
+          <Text variant="strong" aria-live="polite" style={styles.period}>
+            {title}
+          </Text>
+          <IconButton
+            icon="chevron-right"
+            label={`Next ${period}`}
+            disabled={to >= today}
+            onPress={() => step(1)}
+          />
+        </View>
+      </Columns>
       <Loaded resource={resource}>{show}</Loaded>
     </Screen>
   );

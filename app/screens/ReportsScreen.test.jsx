@@ -1,7 +1,8 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
+import { press } from '../testing/interact';
 import { renderScreen, settle } from '../testing/renderScreen';
 import { ReportsScreen } from './ReportsScreen';
 
@@ -37,9 +38,6 @@ async function open(fields) {
   await settle();
   return app;
 }
-
-const press = (name, role = 'button') =>
-  settle(() => fireEvent.press(screen.getByRole(role, { name })));
 
 async function share() {
   await press('Share');

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { Button } from '../components/Button';
 import { Columns } from '../components/Columns';
+import { ObstacleNote } from '../components/controls/ObstacleNote';
 import { PlanStatus } from '../components/controls/PlanStatus';
 import { SlotEditor } from '../components/controls/SlotEditor';
 import { SlotList } from '../components/controls/SlotList';
@@ -19,7 +20,7 @@ export function ScheduleScreen({ route }) {
   const { siteId } = route.params;
   const site = useSite(siteId);
   const plan = usePlan(siteId, 'schedule');
-  const { resource, mayOperate, locked } = plan;
+  const { resource, mayOperate, obstacle, locked } = plan;
   const [editing, setEditing] = useState(null);
 
   if (editing && mayOperate) {
@@ -35,12 +36,15 @@ export function ScheduleScreen({ route }) {
 
   const isFull = resource.data?.slots.length >= MAX_SLOTS;
   const addButton = (
-    <Button
-      label="Add slot"
-      icon="plus"
-      disabled={locked || isFull}
-      onPress={() => setEditing({ slot: null })}
-    />
+    <>
+      <Button
+        label="Add slot"
+        icon="plus"
+        disabled={locked || isFull}
+        onPress={() => setEditing({ slot: null })}
+      />
+      <ObstacleNote obstacle={obstacle} />
+    </>
   );
 
   return (

@@ -28,6 +28,8 @@ async function editPower(power) {
   await settle(() => fireEvent.changeText(screen.getByLabelText('Power'), power), 0);
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('the old slots stay while a save is pending, and change when it is applied', async () => {
   const { server, emit } = await open();
   await editPower('3,5');

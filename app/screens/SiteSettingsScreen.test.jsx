@@ -7,6 +7,8 @@ import { SiteSettingsScreen } from './SiteSettingsScreen';
 
 const open = (routes) => renderScreen(SiteSettingsScreen, { params: { siteId: 'site-1' }, routes });
 
+beforeEach(() => jest.useFakeTimers());
+
 test('the tariff takes a decimal comma, and a wrong currency blocks the save', async () => {
   const { server } = await open({ 'PATCH /sites/site-1': ({ body }) => aSite(body) });
   await type('Tariff', '0,32');

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { curveOf } from '../testing/charts';
+import { curveOf, layOutCharts } from '../testing/charts';
+import { button } from '../testing/controls';
 import { aDevice, aReading, aRule, aSite } from '../testing/fixtures';
 import { NEVER_ANSWERS, refusal } from '../testing/memoryServer';
 import { renderScreen, settle } from '../testing/renderScreen';
@@ -34,12 +35,13 @@ async function open(routes) {
 
 const field = () => screen.getByLabelText('Threshold');
 const type = (text) => settle(() => fireEvent.changeText(field(), text));
-const button = (name) => screen.getByRole('button', { name });
 const press = (name) => settle(() => void fireEvent.press(button(name)));
 
 // The slider counts from the lowest temperature, −20.
 const slideTo = (value) =>
   settle(() => fireEvent(screen.getByLabelText('Threshold slider'), 'valueChange', value + 20));
+
+beforeEach(() => jest.useFakeTimers());
 
 test('Field case 24: a decimal comma is understood, and an empty field is required', async () => {
   const { server } = await open();
@@ -63,6 +65,14 @@ test('the preview and the clear level follow the slider', async () => {
   expect(field().props.value).toBe('35');
   expect(screen.getByText('Watching 1 battery, now 24.5 °C · clears at 33 °C')).toBeTruthy();
   expect(await screen.findByText('Would have alerted 3 times in the last 7 days')).toBeTruthy();
+});
+
+test('touching the preview gives a reading, and the verdict stays', async () => {
+  await open();
+  layOutCharts();
+  fireEvent(screen.getByRole('img'), 'responderGrant', { nativeEvent: { locationX: 185 } });
+  expect(screen.getByText('50 °C')).toBeTruthy();
+  expect(screen.getByText(/^Would not have alerted/)).toBeTruthy();
 });
 
 test('a slow server is asked for one preview at a time', async () => {

@@ -19,6 +19,8 @@ function open(fields, routes) {
   });
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('a notification switch is saved, and e-mail follows the critical one', async () => {
   const { server } = await open({ emailAlerts: true });
   expect(screen.getByText(/goes to owner@example.com/)).toBeOnTheScreen();
@@ -43,13 +45,15 @@ test('a denied permission shows the hint, beside what reaches a closed app', asy
   expect(screen.getByText(/no mail set up/)).toBeOnTheScreen();
 });
 
-test('the display name is required, and shows once saved', async () => {
+test('the display name is required, is not dropped unasked, and shows once saved', async () => {
   await open();
   await press(/Display name/);
   await type('Display name', ' ');
   await press('Save');
   expect(screen.getByText('Display name is required')).toBeOnTheScreen();
   await type('Display name', 'Ada');
+  await press('Cancel');
+  await press('Keep editing');
   await press('Save');
   expect(screen.getByText('Ada')).toBeOnTheScreen();
 });

@@ -6,9 +6,8 @@ import { useRules } from '../../hooks/useRules';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 
-export function AcknowledgeAlert({ alert, site }) {
+export function AcknowledgeAlert({ alert }) {
   const acknowledge = useAcknowledge(alert.id);
-  if (alert.state !== 'active' || !mayActAs('operator', site)) return null;
   return (
     <>
       <Banner

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { timelineOf } from '../../helpers/alertStory';
 import { clockText, dateText } from '../../helpers/formatTime';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useSiteToday } from '../../hooks/useSiteToday';
 import { colors, radius, space, tones } from '../../theme';
 import { Card } from '../Card';
@@ -20,6 +21,7 @@ const DOT_COLORS = {
 export function AlertTimeline({ alert, site }) {
   const { timezone } = site;
   const today = useSiteToday(site);
+  const stacked = useLargeText();
   const events = timelineOf(alert);
   const dates = events.map(({ at }) => localDate(Date.parse(at), timezone));
   return (
@@ -31,7 +33,7 @@ export function AlertTimeline({ alert, site }) {
               {dateText(at, timezone)}
             </Text>
           )}
-          <View style={styles.row}>
+          <View style={!stacked && styles.row}>
             <View style={styles.stamp}>
               <Text variant="caption" style={styles.time}>
                 {clockText(at, timezone)}
@@ -43,7 +45,7 @@ export function AlertTimeline({ alert, site }) {
                 ]}
               />
             </View>
-            <View style={styles.words}>
+            <View style={!stacked && styles.words}>
               <Text>{text}</Text>
               {detail ? <Text variant="caption">{detail}</Text> : null}
             </View>

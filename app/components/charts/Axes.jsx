@@ -11,6 +11,8 @@ export const MAX_LABEL_SCALE = 1.3;
 const TIME_LABEL_WIDTH = 48;
 const LABEL_GAP = 6;
 
+const halfLine = (labelScale) => (typography.tiny.lineHeight * labelScale) / 2;
+
 // Labels are Text and not SVG text, which would lose the app's typeface in a shared image.
 const Label = ({ style, children }) => (
   <Text
@@ -25,9 +27,8 @@ const Label = ({ style, children }) => (
 
 export function ValueAxis({ x, y, ticks, quantity, labelScale }) {
   const width = x.range()[0] - LABEL_GAP;
-  const halfLine = (typography.tiny.lineHeight * labelScale) / 2;
   return ticks.map((tick) => (
-    <Label key={tick} style={[styles.value, { width, top: y(tick) - halfLine }]}>
+    <Label key={tick} style={[styles.value, { width, top: y(tick) - halfLine(labelScale) }]}>
       {quantity.tick(tick)}
     </Label>
   ));
@@ -38,7 +39,10 @@ export const TimeAxis = memo(function TimeAxis({ x, top, timezone, labelScale })
   const [left, right] = x.range();
   const width = TIME_LABEL_WIDTH * labelScale;
   return timeTicks({ from, to, timezone, count: (right - left) / width }).map(({ ts, label }) => (
-    <Label key={ts} style={[styles.time, { width, top: top + LABEL_GAP, left: x(ts) - width / 2 }]}>
+    <Label
+      key={ts}
+      style={[styles.time, { width, top: top + halfLine(labelScale), left: x(ts) - width / 2 }]}
+    >
       {label}
     </Label>
   ));

@@ -1,14 +1,13 @@
 import { MAX_RANGE_DAYS } from '@solar-monitor/domain/chartRange.js';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { checkCustomDates, EARLIEST_DATE } from '../../helpers/chartDates';
 import { dateText } from '../../helpers/formatTime';
-import { space } from '../../theme';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { DateTimeField } from '../DateTimeField';
+import { FieldPair } from '../FieldPair';
 
 /** Picks a first and a last day. Nothing is fetched for a half-typed date, only on Show. */
 export function CustomRange({ dates, today, onChange }) {
@@ -28,7 +27,6 @@ export function CustomRange({ dates, today, onChange }) {
     error: verdict.errors?.[name],
     min: EARLIEST_DATE,
     max: today,
-    style: styles.field,
     onChange(date) {
       setDraft({ ...draft, [name]: date });
       setVerdict({});
@@ -37,10 +35,10 @@ export function CustomRange({ dates, today, onChange }) {
 
   return (
     <Card>
-      <View style={styles.fields}>
+      <FieldPair minWidth={150}>
         <DateTimeField label="From" {...field('from')} />
         <DateTimeField label="To" {...field('to')} />
-      </View>
+      </FieldPair>
       {verdict.capped && (
         <Banner
           tone="warning"
@@ -52,8 +50,3 @@ export function CustomRange({ dates, today, onChange }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  field: { flexGrow: 1, flexBasis: 150 },
-});

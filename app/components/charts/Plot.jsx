@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Circle, G, Line, Path, Rect } from 'react-native-svg';
 
 import { colors } from '../../theme';
-import { seriesShapes } from './geometry';
+import { placeMarks, seriesShapes } from './geometry';
 
 const MIN_SPAN_WIDTH = 2;
 
@@ -80,12 +80,12 @@ export const Plot = memo(function Plot({ x, y, ticks, series, buckets, threshold
       {series.map((one) => (
         <Series key={one.key} series={one} buckets={buckets} x={x} y={y} />
       ))}
-      {marks.map(({ ts, value, color }, index) => (
+      {placeMarks(marks, x, y).map(({ spot, cx, cy, color }) => (
         <Circle
-          key={index}
+          key={spot}
           testID="alert-mark"
-          cx={x(ts)}
-          cy={y(value)}
+          cx={cx}
+          cy={cy}
           r={isSoleMark ? 5.5 : 4.5}
           fill={color}
           stroke={isSoleMark ? colors.text : colors.card}

@@ -59,20 +59,18 @@ function ChartCard({ note, ...chart }) {
 
 function BatteryChart({ siteId, ...chart }) {
   const metric = chart.series[0].key;
-  const { rules, alerts, isPartial } = useChartAnnotations(siteId, metric, chart);
-  const marked = countText(alerts.length, 'alert');
+  const { rules, alerts } = useChartAnnotations(siteId, metric, chart);
   return (
     <ChartCard
       {...chart}
-      note={alerts.length > 0 && (isPartial ? `Newest ${marked} marked` : `${marked} marked`)}
+      note={alerts.length > 0 && countText(alerts.length, 'alert')}
       quantity={WATCHED[metric].quantity}
       thresholds={rules.map(({ value, severity }) => ({ value, color: severityColor(severity) }))}
-      marks={alerts.map(({ raisedAt, value, severity }) => ({
-        ts: Date.parse(raisedAt),
+      marks={alerts.map(({ ts, value, severity }) => ({
+        ts,
         value,
         color: severityColor(severity),
       }))}
-      height={200}
     />
   );
 }

@@ -13,7 +13,7 @@ const NONE = [];
 
 // Room for a mark that lies on the plot's edge.
 const EDGE = 7;
-const TIME_AXIS_HEIGHT = 22;
+const TIME_AXIS_HEIGHT = 23;
 const DIGIT_WIDTH = 7.5;
 
 function Cursor({ bucket, series, x, y }) {
@@ -44,14 +44,12 @@ function valuesToHold({ series, buckets, quantity, thresholds, marks }) {
  * Readings from `from` to `to` (ms), in the site's `timezone`. Touch it to read a value.
  * - `points` are the server's buckets. A null value is a gap in the line.
  * - `series` are `{ key, label, color }`, with `minKey` and `maxKey` to show each bucket's range.
- * - `caption` takes the legend's place above the plot, and such a chart is only to look at.
  * - `quantity` says how values are written (see series.js).
  * - `thresholds` are `{ value, color, clearsAt? }`, `marks` are `{ ts, value, color }`, and
  *   `spans` are shaded times, `{ from, to, color }`.
  */
 export function TimeChart({
   title,
-  caption,
   from,
   to,
   timezone,
@@ -61,7 +59,7 @@ export function TimeChart({
   thresholds = NONE,
   marks = NONE,
   spans = NONE,
-  height = 170,
+  height = 190,
 }) {
   const [width, setWidth] = useState(0);
   const [touchedAt, setTouchedAt] = useState(null);
@@ -88,24 +86,21 @@ export function TimeChart({
   const touch = ({ nativeEvent }) => setTouchedAt(x.invert(nativeEvent.locationX));
   const forMouse = (handle) => (event) =>
     event.nativeEvent.pointerType === 'mouse' && handle(event.nativeEvent);
-  const reading = !caption && {
-    onStartShouldSetResponder: () => true,
-    onResponderGrant: touch,
-    onResponderMove: touch,
-    onResponderTerminate: () => setTouchedAt(null),
-    onPointerMove: forMouse(({ offsetX }) => setTouchedAt(x.invert(offsetX))),
-    onPointerLeave: forMouse(() => setTouchedAt(null)),
-  };
 
   return (
     <View style={styles.chart}>
-      {caption ?? <Readout {...{ series, buckets, touched, quantity, timezone }} />}
+      <Readout {...{ series, buckets, touched, quantity, timezone }} />
       <View
         accessible
         role="img"
         aria-label={summary}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        {...reading}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={touch}
+        onResponderMove={touch}
+        onResponderTerminate={() => setTouchedAt(null)}
+        onPointerMove={forMouse(({ offsetX }) => setTouchedAt(x.invert(offsetX)))}
+        onPointerLeave={forMouse(() => setTouchedAt(null))}
         style={[styles.surface, { height }]}
       >
         {width > left + EDGE && (

@@ -2,7 +2,7 @@ import { HOUR_MS } from '@solar-monitor/domain/timing.js';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { curveOf, layOutCharts } from '../../testing/charts';
-import { CHARGE, readingSeries } from './series';
+import { readingSeries, WATCHED } from './series';
 import { TimeChart } from './TimeChart';
 
 const FROM = Date.parse('2026-07-14T00:00:00Z');
@@ -18,7 +18,7 @@ function drawHours(values, change = (points) => points) {
       timezone="Australia/Adelaide"
       points={change(curveOf(values)({ params }).points)}
       series={readingSeries('socPct')}
-      quantity={CHARGE}
+      quantity={WATCHED.socPct.quantity}
     />,
   );
   layOutCharts();

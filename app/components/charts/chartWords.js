@@ -13,8 +13,8 @@ function rangeText(low, high, quantity) {
 export function overallText(series, buckets, quantity) {
   const extent = extentOf(series, buckets);
   if (!extent) return 'no readings';
-  if (!series.minKey) return `up to ${quantity.text(extent.high)}`;
-  return rangeText(extent.low, extent.high, quantity);
+  if (series.minKey) return rangeText(extent.low, extent.high, quantity);
+  return extent.high > 0 ? `up to ${quantity.text(extent.high)}` : 'none';
 }
 
 /** A series in one bucket: its mean, then its range if that says more. */

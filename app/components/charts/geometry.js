@@ -2,6 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
 
 const TICK_SPACING = 42;
+const MARK_SPACING = 4;
 
 const isKnown = (value) => typeof value === 'number';
 
@@ -67,6 +68,17 @@ export function seriesShapes(series, buckets, x, y) {
       )
       .map((point) => ({ x: atTime(point), y: atMean(point) })),
   };
+}
+
+/** Marks as `{ spot, cx, cy, color }`, without those that another of their colour would cover. */
+export function placeMarks(marks, x, y) {
+  const bySpot = new Map();
+  for (const { ts, value, color } of marks) {
+    const [cx, cy] = [x(ts), y(value)];
+    const spot = [Math.round(cx / MARK_SPACING), Math.round(cy / MARK_SPACING), color].join();
+    bySpot.set(spot, { spot, cx, cy, color });
+  }
+  return [...bySpot.values()];
 }
 
 /** The index of the bucket that holds `ts`, or of the nearest one when none does. */

@@ -2,7 +2,7 @@ import { fieldText } from '../../helpers/formatNumber';
 import { colors, sources, tones } from '../../theme';
 
 /** How each kind of reading is written, and the least that its axis spans. */
-export const CHARGE = {
+const CHARGE = {
   text: (value) => fieldText('socPct', value),
   tick: (value) => fieldText('socPct', value),
   floor: 0,

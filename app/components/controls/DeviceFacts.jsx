@@ -1,12 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-
 import { DASH, energyText, fieldText, powerText } from '../../helpers/formatNumber';
 import { clockText, dateText } from '../../helpers/formatTime';
-import { space } from '../../theme';
-import { Chip, StatusChip } from '../Chip';
+import { capitalised } from '../../helpers/ruleWords';
+import { useOffline } from '../../hooks/useOffline';
+import { Chip, ChipRow, StatusChip } from '../Chip';
 import { Row, Section } from '../Section';
 
-const STOP_CHIPS = {
+export const STOP_CHIPS = {
   stopping: { label: 'Stopping', icon: 'timer-sand', tone: 'warning' },
   stopped: { label: 'Stopped', icon: 'stop-circle', tone: 'critical' },
   failed: { label: 'Stop failed', icon: 'alert-octagon', tone: 'critical' },
@@ -34,12 +33,13 @@ function direction([positive, negative] = [], value) {
 }
 
 export function DeviceCondition({ device: { online, stopState } }) {
+  const status = online ? 'online' : 'offline';
   return (
-    <View style={styles.chips}>
-      <StatusChip status={online ? 'online' : 'offline'} />
+    <ChipRow>
+      <StatusChip status={useOffline() ? 'unknown' : status} />
       {/* No one knows whether a silent device still runs, but a stop stays worth showing. */}
       {online || stopState !== 'running' ? <Chip {...STOP_CHIPS[stopState]} /> : null}
-    </View>
+    </ChipRow>
   );
 }
 
@@ -71,7 +71,7 @@ export function DeviceIdentity({ device, timezone, units }) {
   const { kind, model, serial, firmwareVersion, capacityKwh, ratedKw, lastSeen } = device;
   return (
     <Section title="Device">
-      <Row label="Type" value={kind[0].toUpperCase() + kind.slice(1)} />
+      <Row label="Type" value={capitalised(kind)} />
       <Row label="Model" value={model || DASH} />
       <Row label="Serial" value={serial} />
       <Row label="Firmware" value={firmwareVersion || DASH} />
@@ -81,7 +81,3 @@ export function DeviceIdentity({ device, timezone, units }) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-});

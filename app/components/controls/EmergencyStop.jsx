@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useEmergencyStop } from '../../hooks/useEmergencyStop';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { Field } from '../Field';
-import { Text } from '../Text';
 import { CommandStatus } from './CommandStatus';
+import { ObstacleNote } from './ObstacleNote';
 
 const CONFIRMATION = 'STOP';
 
@@ -35,11 +34,7 @@ export function EmergencyStop({ device, timezone }) {
       {mayOperate ? (
         <>
           <Button label="Emergency stop" icon="stop-circle-outline" variant="danger" {...opener} />
-          {obstacle ? (
-            <Text variant="caption" style={styles.note}>
-              {obstacle}
-            </Text>
-          ) : null}
+          <ObstacleNote obstacle={obstacle} />
           <Dialog
             danger
             visible={asking}
@@ -65,5 +60,3 @@ export function EmergencyStop({ device, timezone }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ note: { textAlign: 'center' } });

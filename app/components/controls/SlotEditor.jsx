@@ -1,6 +1,8 @@
 import { END_OF_DAY, MIN_POWER_KW, slotSchema } from '@solar-monitor/domain/schemas/schedule.js';
 
+import { optionsOf } from '../../helpers/options';
 import { daysText, MODE_NAMES, slotKey } from '../../helpers/slots';
+import { localTimeLabel } from '../../helpers/zoneText';
 import { useAction } from '../../hooks/useAction';
 import { useInnerPage } from '../../hooks/useInnerPage';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -10,12 +12,13 @@ import { DateTimeField } from '../DateTimeField';
 import { Field } from '../Field';
 import { Screen } from '../Screen';
 import { Select } from '../Select';
-import { ConfirmAction } from '../settings/ConfirmAction';
+import { ConfirmAction } from '../ConfirmAction';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { FieldPair } from '../FieldPair';
 import { DaysField } from './DaysField';
-import { FieldPair } from './FieldPair';
+import { ObstacleNote } from './ObstacleNote';
 
-const MODES = Object.entries(MODE_NAMES).map(([value, label]) => ({ value, label }));
+const MODES = optionsOf(MODE_NAMES);
 const NEW_SLOT = { days: [], start: '', end: '', mode: 'charge', powerKw: '', targetSocPct: '' };
 
 // A time picker has no 24:00, so an end of 00:00 stands for it.
@@ -57,7 +60,7 @@ export function SlotEditor({ site, plan, original, onClose }) {
   return (
     <Screen
       title={original ? 'Edit slot' : 'Add slot'}
-      subtitle={`${site.name} · ${site.timezone} time`}
+      subtitle={`${site.name} · ${localTimeLabel(site.timezone)}`}
       banner={<ConnectionBanner siteId={site.id} />}
       onBack={goBack}
     >
@@ -90,9 +93,9 @@ export function SlotEditor({ site, plan, original, onClose }) {
           {...form.field('targetSocPct')}
         />
       </FieldPair>
-      <Banner icon="lock-outline" message={obstacle ?? waiting} />
       <Banner tone="critical" message={form.error} />
       <Button label="Save" busy={form.saving} disabled={locked} onPress={form.submit} />
+      <ObstacleNote obstacle={obstacle ?? waiting} />
       {original ? (
         <ConfirmAction
           action={{ ...remove, disabled: locked }}

@@ -2,6 +2,7 @@ import { DAY_NAMES } from '@solar-monitor/domain/schemas/schedule.js';
 import { StyleSheet, View } from 'react-native';
 
 import { dayFraction, MODE_NAMES, shortDayName } from '../../helpers/slots';
+import { localTimeLabel } from '../../helpers/zoneText';
 import { colors, radius, sources, space } from '../../theme';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
@@ -30,7 +31,7 @@ function SlotBar({ slot }) {
 /** Every day's 24 hours, with a bar for each slot. The list beside it says the same in words. */
 export function WeekTimeline({ slots, timezone }) {
   return (
-    <Card title="Week" aside={<Text variant="caption">{`${timezone} time`}</Text>}>
+    <Card title="Week" aside={<Text variant="caption">{localTimeLabel(timezone)}</Text>}>
       <View accessible role="img" aria-label="The slots on a 24 hour timeline" style={styles.week}>
         {DAY_NAMES.map((name, index) => (
           <View key={name} style={styles.line}>

@@ -33,6 +33,7 @@ export function UploadDialog({ file, siteId, onClose }) {
       visible
       title="Add document"
       message={file.name}
+      unsaved={form.formState.isDirty}
       error={form.error}
       confirmLabel="Upload"
       busy={form.saving}

@@ -1,6 +1,4 @@
-import { ruleText } from '@solar-monitor/domain/alertText.js';
-
-import { ruleOfAlert } from '../../helpers/alertStory';
+import { headlineOf, ruleOfAlert } from '../../helpers/alertStory';
 import { countText, fieldText } from '../../helpers/formatNumber';
 import { whenText } from '../../helpers/formatTime';
 import { useDevices } from '../../hooks/useDevices';
@@ -13,7 +11,6 @@ const MOST_SHOWN = 2;
 const urgency = ({ severity, state }) =>
   (severity === 'critical' ? 2 : 0) + (state === 'active' ? 1 : 0);
 
-/** An alert's summary holds the value at the crossing, which would pass for the present one here. */
 function wordsOf(alert, device, timezone) {
   const rule = ruleOfAlert(alert);
   const present = rule && device?.online ? device.latest?.[rule.metric] : null;
@@ -23,7 +20,7 @@ function wordsOf(alert, device, timezone) {
     alert.state === 'acknowledged' && 'acknowledged',
   ];
   return {
-    message: rule ? `${alert.deviceName} ${ruleText(rule)}` : alert.summary,
+    message: headlineOf(alert),
     detail: facts.filter(Boolean).join(' · '),
   };
 }

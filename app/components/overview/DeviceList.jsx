@@ -1,5 +1,6 @@
 import { fieldText } from '../../helpers/formatNumber';
 import { whenText } from '../../helpers/formatTime';
+import { STOP_CHIPS } from '../controls/DeviceFacts';
 import { DEVICE_ICONS } from '../Icon';
 import { Row, Section } from '../Section';
 
@@ -12,8 +13,6 @@ const HEADLINE_FIELDS = {
   gateway: ['tempC'],
 };
 
-const STOP_STATES = { stopping: 'Stopping', stopped: 'Stopped', failed: 'Stop failed' };
-
 function headline({ kind, reports, latest }, units) {
   return HEADLINE_FIELDS[kind]
     .filter((field) => reports.includes(field))
@@ -24,7 +23,8 @@ function headline({ kind, reports, latest }, units) {
 
 function condition({ online, lastSeen, stopState }, timezone) {
   const absence = lastSeen ? `Last seen ${whenText(lastSeen, timezone)}` : 'Not reported yet';
-  return [STOP_STATES[stopState], !online && absence].filter(Boolean).join(' · ');
+  const stop = stopState !== 'running' && STOP_CHIPS[stopState].label;
+  return [stop, !online && absence].filter(Boolean).join(' · ');
 }
 
 export function DeviceList({ devices, timezone, units, onOpen }) {

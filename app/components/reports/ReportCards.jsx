@@ -17,30 +17,33 @@ function coverageText({ coveragePct, period, inProgress }) {
   return `Readings cover ${share}% of this ${period}${inProgress ? ' so far' : ''}`;
 }
 
-/** A report's totals, self-consumption and savings. `asOf` dates a period that was not over. */
-export function ReportCards({ report, asOf }) {
-  const selfUse = report.pvKwh === null ? null : report.selfConsumptionPct;
+/** A report's totals, and what they leave out. `asOf` dates a period that was not over. */
+export function EnergyCard({ report, asOf }) {
   return (
     <>
       <Card title="Energy" aside={asOf && <Text variant="caption">{`As of ${asOf}`}</Text>}>
         <EnergyFigures report={report} />
       </Card>
-      <Card title="Solar used on site">
-        <FigureRow style={styles.pair}>
-          <Figure label="Self-consumption" {...percentParts(selfUse)} />
-          <Figure label="Estimated savings" value={moneyText(report.savings, report.currency)} />
-        </FigureRow>
-        <Meter percent={selfUse} color={sources.pv.color} />
-        {report.savings === null && (
-          <Text variant="caption">
-            Savings need a tariff, which an owner sets in Site settings.
-          </Text>
-        )}
-      </Card>
       {report.coveragePct < FULL_COVERAGE_PCT && (
         <Banner message={coverageText(report)} detail="Energy in the gaps is not counted." />
       )}
     </>
+  );
+}
+
+export function SavingsCard({ report }) {
+  const selfUse = report.pvKwh === null ? null : report.selfConsumptionPct;
+  return (
+    <Card title="Solar used on site">
+      <FigureRow style={styles.pair}>
+        <Figure label="Self-consumption" {...percentParts(selfUse)} />
+        <Figure label="Estimated savings" value={moneyText(report.savings, report.currency)} />
+      </FigureRow>
+      <Meter percent={selfUse} color={sources.pv.color} />
+      {report.savings === null && (
+        <Text variant="caption">Savings need a tariff, which an owner sets in Site settings.</Text>
+      )}
+    </Card>
   );
 }
 

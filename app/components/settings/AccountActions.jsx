@@ -2,7 +2,7 @@ import { api } from '../../api/client';
 import { useAction } from '../../hooks/useAction';
 import { endSession, signOut } from '../../services/session';
 import { Row, Section } from '../Section';
-import { ConfirmAction } from './ConfirmAction';
+import { ConfirmAction } from '../ConfirmAction';
 
 async function deleteAccount() {
   await api.delete('/me');

@@ -17,6 +17,7 @@ export function DisplayNameDialog({ displayName, onClose }) {
     <Dialog
       visible
       title="Change your name"
+      unsaved={form.formState.isDirty}
       error={form.error}
       confirmLabel="Save"
       busy={form.saving}

@@ -54,6 +54,7 @@ export function MemberDialog({ siteId, member, onClose }) {
       visible
       title={member ? 'Change role' : 'Add member'}
       message={member?.email ?? 'They get no invitation. Tell them to sign in with this address.'}
+      unsaved={form.formState.isDirty}
       error={form.error}
       confirmLabel={member ? 'Save' : 'Add'}
       busy={form.saving}
@@ -62,7 +63,14 @@ export function MemberDialog({ siteId, member, onClose }) {
       onCancel={onClose}
     >
       {!member && (
-        <Field control={form.control} name="email" label="E-mail" kind="email" autoFocus />
+        <Field
+          control={form.control}
+          name="email"
+          label="E-mail"
+          kind="email"
+          autoFocus
+          onSubmitEditing={form.submit}
+        />
       )}
       <Select
         control={form.control}

@@ -6,7 +6,7 @@ import { Card } from '../Card';
 import { Row, Section } from '../Section';
 import { GatewayKey } from '../sites/GatewayKey';
 import { Text } from '../Text';
-import { ConfirmAction } from './ConfirmAction';
+import { ConfirmAction } from '../ConfirmAction';
 
 export function ReplaceKey({ siteId }) {
   const [gatewayKey, setGatewayKey] = useState(null);

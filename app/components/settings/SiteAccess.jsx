@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { Banner } from '../Banner';
 import { Row, Section } from '../Section';
 import { Toggle } from '../Toggle';
-import { ConfirmAction } from './ConfirmAction';
+import { ConfirmAction } from '../ConfirmAction';
 
 /** The user's own part in a site, and the action that ends it: deleting or leaving. */
 export function SiteAccess({ site, ownMembership, end }) {

@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { api } from '../../api/client';
 import { optionsOf } from '../../helpers/options';
 import { SITE_TYPE_LABELS } from '../../helpers/siteList';
+import { zoneLabel } from '../../helpers/zoneText';
 import { useAction } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { Banner } from '../Banner';
@@ -18,8 +19,6 @@ const TYPES = optionsOf(SITE_TYPE_LABELS);
 
 // Leaves out old aliases such as "US/Eastern", and "Etc/GMT+5", whose sign is the wrong way round.
 const PLACE = /^(Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
-
-const zoneLabel = (name) => name.replaceAll('_', ' ');
 
 const zoneOptions = (current) =>
   moment.tz

@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { conditionText, ruleTitle } from '../../helpers/ruleWords';
 import { space } from '../../theme';
 import { Card } from '../Card';
-import { SeverityChip } from '../Chip';
+import { ChipRow, SeverityChip } from '../Chip';
 import { RuleEditor } from './RuleEditor';
 import { RuleHeading } from './RuleHeading';
 import { RulePreview } from './RulePreview';
@@ -20,10 +20,10 @@ export function RuleCard({ site, rule, isOpen, mayEdit, onPress, onDirtyChange }
         {...{ rule, isOpen, mayEdit, onPress }}
       >
         {!isEditing && (
-          <View style={styles.facts}>
+          <ChipRow>
             <SeverityChip severity={rule.severity} />
             <Watching site={site} rule={rule} withClearLevel={isOpen} style={styles.watching} />
-          </View>
+          </ChipRow>
         )}
       </RuleHeading>
       {isEditing && <RuleEditor site={site} rule={rule} onDirtyChange={onDirtyChange} />}
@@ -35,6 +35,5 @@ export function RuleCard({ site, rule, isOpen, mayEdit, onPress, onDirtyChange }
 const styles = StyleSheet.create({
   card: { paddingTop: space.xs },
   editing: { paddingBottom: space.md },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   watching: { flexGrow: 1, flexBasis: 150 },
 });

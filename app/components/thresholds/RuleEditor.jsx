@@ -10,7 +10,7 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Segmented } from '../Segmented';
-import { ConfirmAction } from '../settings/ConfirmAction';
+import { ConfirmAction } from '../ConfirmAction';
 import { RuleOptions } from './RuleOptions';
 import { ThresholdFields } from './ThresholdFields';
 

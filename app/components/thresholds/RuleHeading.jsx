@@ -8,7 +8,7 @@ import { Banner } from '../Banner';
 import { WATCHED } from '../charts/series';
 import { Chip } from '../Chip';
 import { Icon } from '../Icon';
-import { Text } from '../Text';
+import { Pinned, Text } from '../Text';
 import { Toggle } from '../Toggle';
 import { Touchable } from '../Touchable';
 
@@ -50,7 +50,9 @@ export function RuleHeading({ siteId, rule, title, isOpen, mayEdit, onPress, chi
             onChange={turn.mutate}
           />
         ) : (
-          <Chip label={rule.enabled ? 'On' : 'Off'} />
+          <Pinned>
+            <Chip label={rule.enabled ? 'On' : 'Off'} />
+          </Pinned>
         )}
       </View>
       <Banner

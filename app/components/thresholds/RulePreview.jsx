@@ -63,22 +63,25 @@ export function RulePreview({ site, rule }) {
       emptyText={`No ${metricNoun(metric)} readings ${LAST_WEEK} to try this on.`}
     >
       {({ from, to, points }) => (
-        <TimeChart
-          title={`The last ${PREVIEW_DAYS} days`}
-          caption={<Verdict outcome={outcome} isCurrent={isCurrent} />}
-          timezone={site.timezone}
-          series={readingSeries(metric)}
-          quantity={WATCHED[metric].quantity}
-          thresholds={[{ value, color }]}
-          height={HEIGHT}
-          {...{ from, to, points, marks }}
-        />
+        <View style={styles.preview}>
+          <Verdict outcome={outcome} isCurrent={isCurrent} />
+          <TimeChart
+            title={`The last ${PREVIEW_DAYS} days`}
+            timezone={site.timezone}
+            series={readingSeries(metric)}
+            quantity={WATCHED[metric].quantity}
+            thresholds={[{ value, color }]}
+            height={HEIGHT}
+            {...{ from, to, points, marks }}
+          />
+        </View>
       )}
     </CurveFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  preview: { gap: 2 },
   failure: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   reason: { flex: 1 },
 });

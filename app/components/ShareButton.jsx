@@ -2,12 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSite } from '../../hooks/useSite';
-import { shareImage } from '../../services/shareImage';
-import { colors, space } from '../../theme';
-import { Banner } from '../Banner';
-import { Button } from '../Button';
-import { Text } from '../Text';
+import { useSite } from '../hooks/useSite';
+import { shareImage } from '../services/shareImage';
+import { colors, space } from '../theme';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Text } from './Text';
 
 const IMAGE_WIDTH = 420;
 const MAX_NAME_LENGTH = 60;
@@ -19,11 +19,11 @@ function imageName(siteName, title, period) {
 }
 
 /**
- * Shows its children and a Share button, which makes a PNG of them under the site's name, `title`
- * ("Daily report") and `period` (the time that they describe). The picture is taken of a second
- * copy off screen, so it is the same at any window size and scroll position.
+ * Shares a PNG of its children under the site's name, `title` ("Daily report") and `period` (the
+ * time that they describe). They are drawn off screen, so the picture is the same at any window
+ * size and scroll position.
  */
-export function Shareable({ siteId, title, period, children }) {
+export function ShareButton({ siteId, title, period, children }) {
   const site = useSite(siteId);
   const sheet = useRef(null);
   const [staged, setStaged] = useState(false);
@@ -40,7 +40,6 @@ export function Shareable({ siteId, title, period, children }) {
 
   return (
     <>
-      {children}
       <Banner
         tone="critical"
         message={sharing.error && 'Could not share the image. Try again.'}

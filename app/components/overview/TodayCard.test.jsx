@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { aSite } from '../testing/fixtures';
-import { NEVER_ANSWERS } from '../testing/memoryServer';
-import { renderScreen, settle } from '../testing/renderScreen';
+import { aSite } from '../../testing/fixtures';
+import { NEVER_ANSWERS } from '../../testing/memoryServer';
+import { renderScreen, settle } from '../../testing/renderScreen';
 import { TodayCard } from './TodayCard';
 
 const REPORTS = 'GET /sites/site-1/reports';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Dialog } from '../Dialog';
+import { Dialog } from './Dialog';
 
 /**
  * Asks before running an `action` from `useAction`, and shows its progress and failure.

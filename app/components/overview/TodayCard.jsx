@@ -1,11 +1,11 @@
-import { whenText } from '../helpers/formatTime';
-import { useFreshness } from '../hooks/useFreshness';
-import { useReport } from '../hooks/useReport';
-import { useSite } from '../hooks/useSite';
-import { useSiteToday } from '../hooks/useSiteToday';
-import { Card } from './Card';
-import { EnergyFigures } from './reports/EnergyFigures';
-import { Text } from './Text';
+import { whenText } from '../../helpers/formatTime';
+import { useFreshness } from '../../hooks/useFreshness';
+import { useReport } from '../../hooks/useReport';
+import { useSite } from '../../hooks/useSite';
+import { useSiteToday } from '../../hooks/useSiteToday';
+import { Card } from '../Card';
+import { EnergyFigures } from '../reports/EnergyFigures';
+import { Text } from '../Text';
 
 /** The site's energy since its own midnight. Totals that have stopped growing are dimmed and dated. */
 export function TodayCard({ siteId }) {
