@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { addMessage } from '../server/feedback/messages.js';
 import { waitFor } from '../testing/waitFor.js';
 import { browserTest, openPage, openSignedIn, setOffline, startAppServer } from './support/app.js';
-import { button, chooseFile, inspect } from './support/interact.js';
+import { assertAccessible } from './support/inspect.js';
+import { button, chooseFile, press } from './support/interact.js';
 
 const CALCULATOR_FIELDS = {
   'Daily consumption': '10',
@@ -23,33 +24,27 @@ browserTest(
   async (t) => {
     const { server, owner, page } = await open(t, '/app/calculator');
     await button(page, 'Send via Feedback').waitFor();
-    await inspect(page, 'calculator-empty');
     for (const [label, text] of Object.entries(CALCULATOR_FIELDS)) {
       await page.getByLabel(label, { exact: true }).fill(text);
     }
     await page.getByLabel('Yearly savings 730').waitFor();
-    await inspect(page, 'calculator');
-    await button(page, 'Send via Feedback').click();
+    await press(page, 'Send via Feedback');
     await page.getByText('No messages yet').waitFor();
-    await inspect(page, 'feedback-empty');
-    await button(page, 'Send').click();
+    await press(page, 'Send');
     await page.getByText('10 kWh a day · 5 kWp').waitFor();
     await page.getByRole('group', { name: 'Yearly savings 730' }).waitFor();
-    await inspect(page, 'feedback-result');
     const [message] = await owner.get('/feedback');
     assert.equal(message.attachment.result.yearlySavings, 730);
     await waitFor(() => page.url().endsWith('/app/feedback'));
 
     await page.goto('/app/account');
-    await button(page, /Display name/).click();
+    await press(page, /Display name/);
     await page.getByRole('textbox', { name: 'Display name' }).fill('Ada <b>Lovelace</b>');
-    await inspect(page, 'user-center-name');
-    await button(page, 'Save').click();
+    await press(page, 'Save');
     await button(page, /Ada <b>Lovelace<\/b>/).waitFor();
     await server.restart();
     await page.reload();
     await button(page, /Ada <b>Lovelace<\/b>/).waitFor();
-    await inspect(page, 'user-center');
   },
 );
 
@@ -60,14 +55,13 @@ browserTest("a screenshot and support's reply show in the thread", async (t) => 
   await chooseFile(page, 'Attach a screenshot', file);
   await page.getByText('shot.png').waitFor();
   await page.getByLabel('Message').fill('The chart looks odd here.');
-  await button(page, 'Send').click();
+  await press(page, 'Send');
   await page.getByRole('img', { name: 'Attached screenshot' }).waitFor();
 
   const reply = { userId: owner.user.id, from: 'support', body: 'Thanks, that is fixed now.' };
   await addMessage(server.context.db, reply, server.clock.now());
   await page.reload();
   await page.getByText(reply.body).waitFor();
-  await inspect(page, 'feedback');
 });
 
 browserTest(
@@ -83,12 +77,10 @@ browserTest(
     await setOffline(page);
     await page.getByRole('switch', { name: 'Warnings', disabled: true }).waitFor();
     await button(page, 'Reconnect').waitFor();
-    await inspect(page, 'user-center-offline');
     await setOffline(page, false);
 
-    await button(page, 'Delete account').click();
-    await inspect(page, 'user-center-delete');
-    await button(page, 'Delete').click();
+    await press(page, 'Delete account');
+    await press(page, 'Delete');
     await page.getByText('Your account has been deleted.').waitFor();
     assert.equal((await owner.request('GET', '/me')).status, 401);
   },
@@ -101,10 +93,10 @@ browserTest("the server's sign-in page explains a wrong code and an ended sign-i
   const page = await openPage(t, server);
   await page.goto(url);
   await page.getByLabel('6-digit code').fill('123');
-  await button(page, 'Sign in').click();
+  await press(page, 'Sign in');
   await page.getByRole('alert').getByText('Enter all 6 digits').waitFor();
-  await inspect(page, 'sign-in-page');
+  await assertAccessible(page);
   await page.goto(`${url}x`);
   await page.getByText('This sign-in has ended').waitFor();
-  await inspect(page, 'sign-in-ended');
+  await assertAccessible(page);
 });

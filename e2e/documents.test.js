@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { documentForm } from '../testing/uploads.js';
 import { waitFor } from '../testing/waitFor.js';
 import { browserTest, openSignedIn, setOffline, startAppServer } from './support/app.js';
-import { button, chooseFile, inspect } from './support/interact.js';
+import { button, chooseFile, press } from './support/interact.js';
 
 const LONG_PRESS_MS = 800;
 
@@ -21,9 +21,8 @@ const storedFileCount = (page) =>
 
 browserTest('a PDF is uploaded to a site, shared by a long press, read and deleted', async (t) => {
   const { owner, site, page } = await openDocuments(t);
-  await inspect(page, 'documents-empty');
   const buffer = await page.pdf();
-  await button(page, /Ridge Farm/).click();
+  await press(page, /Ridge Farm/);
   await page.waitForURL(/siteId/);
   await chooseFile(page, 'Add document', {
     name: 'Inverter.pdf',
@@ -31,11 +30,9 @@ browserTest('a PDF is uploaded to a site, shared by a long press, read and delet
     buffer,
   });
   await page.getByLabel('Category').selectOption('manual');
-  await inspect(page, 'documents-upload');
-  await button(page, 'Upload').click();
+  await press(page, 'Upload');
   const row = button(page, /Inverter.*Manual/);
   await row.waitFor();
-  await inspect(page, 'documents');
 
   const [saved] = await Promise.all([
     page.waitForEvent('download'),
@@ -46,9 +43,8 @@ browserTest('a PDF is uploaded to a site, shared by a long press, read and delet
 
   await row.click();
   await page.getByTitle('Inverter').or(button(page, 'Open in another app')).waitFor();
-  await inspect(page, 'document-pdf');
-  await button(page, 'Delete document').click();
-  await button(page, 'Delete').click();
+  await press(page, 'Delete document');
+  await press(page, 'Delete');
   await page.getByRole('heading', { name: 'No documents yet' }).waitFor();
   assert.deepEqual(await owner.get(`/documents?siteId=${site.id}`), []);
   await waitFor(async () => (await storedFileCount(page)) === 0);
@@ -58,9 +54,8 @@ browserTest('a web page dressed as a PDF is refused, with the reason', async (t)
   const { page } = await openDocuments(t);
   const buffer = Buffer.from('<!doctype html><h1>Not a PDF</h1>');
   await chooseFile(page, 'Add document', { name: 'page.pdf', mimeType: 'application/pdf', buffer });
-  await button(page, 'Upload').click();
+  await press(page, 'Upload');
   await page.getByText('The file must be one of: PDF').waitFor();
-  await inspect(page, 'documents-refused');
 });
 
 browserTest('an opened document stays readable offline, and goes at sign-out', async (t) => {
@@ -70,7 +65,7 @@ browserTest('an opened document stays readable offline, and goes at sign-out', a
   await owner.post('/documents', documentForm({ title: 'Never opened' }));
   await page.reload();
   const picture = page.getByRole('img', { name: 'Wiring photo' });
-  await button(page, /Wiring photo/).click();
+  await press(page, /Wiring photo/);
   await picture.waitFor();
 
   await page.route('**/documents/*/file', (route) => route.abort());
@@ -78,16 +73,14 @@ browserTest('an opened document stays readable offline, and goes at sign-out', a
   await picture.waitFor();
   await setOffline(page);
   await page.getByRole('button', { name: 'Delete document', disabled: true }).waitFor();
-  await inspect(page, 'document-offline');
 
   await setOffline(page, false);
   await page.goto('/app/documents');
-  await button(page, /Never opened/).click();
+  await press(page, /Never opened/);
   await button(page, 'Retry').waitFor();
-  await inspect(page, 'document-error');
 
   await page.goto('/app/account');
   assert.equal(await storedFileCount(page), 1);
-  await button(page, 'Sign out').click();
+  await press(page, 'Sign out');
   await waitFor(async () => (await storedFileCount(page)) === 0);
 });

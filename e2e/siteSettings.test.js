@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { connectGateway, postReports } from '../testing/sockets.js';
 import { waitFor } from '../testing/waitFor.js';
 import { browserTest, openSignedIn, setOffline, startAppServer } from './support/app.js';
-import { button, inspect } from './support/interact.js';
+import { button, press } from './support/interact.js';
 
 async function openSettings(t) {
   const server = await startAppServer(t);
@@ -20,12 +20,11 @@ browserTest(
     await page.getByLabel('Currency').fill('eur');
     await page.getByLabel('Time zone').selectOption('Europe/Berlin');
     await page.getByLabel('Site name').fill('');
-    await button(page, 'Save').click();
+    await press(page, 'Save');
     await page.getByText('Site name is required').waitFor();
-    await inspect(page, 'site-settings-error');
 
     await page.getByLabel('Site name').fill('Hill Farm');
-    await button(page, 'Save').click();
+    await press(page, 'Save');
     await page.getByText('Saved', { exact: true }).waitFor();
     const { name, tariffPerKwh, currency, timezone } = await owner.get(`/sites/${site.id}`);
     assert.deepEqual(
@@ -33,19 +32,17 @@ browserTest(
       ['Hill Farm', 0.32, 'EUR', 'Europe/Berlin'],
     );
     assert.equal(await page.getByLabel('Tariff').inputValue(), '0.32');
-    await inspect(page, 'site-settings');
 
     await setOffline(page);
     await page.getByRole('button', { name: 'Delete site', disabled: true }).waitFor();
-    await inspect(page, 'site-settings-offline');
   },
 );
 
 browserTest('an owner replaces the key, and then deletes the site', async (t) => {
   const { server, owner, site, page } = await openSettings(t);
   const gateway = await connectGateway(server, site);
-  await button(page, /Replace gateway key/).click();
-  await button(page, 'Replace').click();
+  await press(page, /Replace gateway key/);
+  await press(page, 'Replace');
   const shown = await page
     .getByText(/gateway_/)
     .first()
@@ -53,36 +50,31 @@ browserTest('an owner replaces the key, and then deletes the site', async (t) =>
   const [gatewayKey] = /gateway_[\w-]+/.exec(shown);
   assert.equal((await gateway.closed).code, 4401);
   await postReports(server, { gatewayKey }, [{ points: [{ serial: 'B1', socPct: 50 }] }]);
-  await inspect(page, 'site-settings-key');
 
-  await button(page, 'Delete site').click();
-  await button(page, 'Delete').click();
+  await press(page, 'Delete site');
+  await press(page, 'Delete');
   await page.getByText('No sites yet').waitFor();
   assert.deepEqual(await owner.get('/sites'), []);
 });
 
 browserTest("a member's screen follows what the owner does to their role", async (t) => {
   const { server, path, page } = await openSettings(t);
-  await button(page, /Members/).click();
-  await button(page, 'Add member').click();
+  await press(page, /Members/);
+  await press(page, 'Add member');
   await page.getByLabel('E-mail').fill('Ada@Example.com');
-  await inspect(page, 'members-add');
-  await button(page, 'Add').click();
+  await press(page, 'Add');
   await button(page, /ada@example.com/).waitFor();
-  await inspect(page, 'members');
 
   const adaPage = await openSignedIn(t, server, await server.signIn('ada@example.com'), { path });
   await adaPage.getByText('Only owners can change these.').waitFor();
-  await inspect(adaPage, 'site-settings-viewer');
-  await button(page, /ada@example.com/).click();
+  await press(page, /ada@example.com/);
   await page.getByRole('combobox', { name: 'Role' }).selectOption('owner');
-  await inspect(page, 'members-change');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await button(adaPage, 'Delete site').waitFor();
 
-  await button(page, /ada@example.com/).click();
-  await button(page, 'Remove from site').click();
-  await button(page, 'Remove').click();
+  await press(page, /ada@example.com/);
+  await press(page, 'Remove from site');
+  await press(page, 'Remove');
   await adaPage.getByText('This site is not available').waitFor();
   await waitFor(async () => (await page.getByText('ada@example.com').count()) === 0);
 });

@@ -49,12 +49,14 @@ export async function openPage(t, server, options) {
 
 const sitesHeading = (page) => page.getByRole('heading', { name: 'Sites', exact: true });
 
+/** The one-time address that signs a browser in as a client from `server.signIn()`. */
+export const signInLink = (server, { user }) =>
+  createSignInLink(server.context.db, user.id, server.url, server.clock.now());
+
 /** A page signed in as a client from `server.signIn()`, and showing `path`, such as `/app/account`. */
-export async function openSignedIn(t, server, { user }, { path: address, ...options } = {}) {
+export async function openSignedIn(t, server, client, { path: address, ...options } = {}) {
   const page = await openPage(t, server, options);
-  await page.goto(
-    await createSignInLink(server.context.db, user.id, server.url, server.clock.now()),
-  );
+  await page.goto(await signInLink(server, client));
   await sitesHeading(page).waitFor();
   if (address) await page.goto(address);
   return page;

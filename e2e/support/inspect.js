@@ -2,17 +2,35 @@ import assert from 'node:assert/strict';
 import path from 'node:path';
 import axe from 'axe-core';
 
-/** Fails with a list of the WCAG A and AA rules that the page breaks. */
-export async function assertAccessible(page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() =>
-    window.axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'] }),
+const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** Waits for the fonts, for a dialog to fade in, and for layouts that follow a measurement. */
+export async function settled(page) {
+  await page.waitForFunction(() => {
+    const title = document.querySelector('[aria-modal=true] [role=heading]');
+    const isOpaque = (element) =>
+      !element || (getComputedStyle(element).opacity === '1' && isOpaque(element.parentElement));
+    return document.fonts.status === 'loaded' && isOpaque(title);
+  });
+  await page.evaluate(async () => {
+    for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
+  });
+}
+
+/** The WCAG A and AA rules that the page breaks, as axe-core finds them. */
+export async function findWcagFaults(page) {
+  await settled(page);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(
+    (runOnly) => window.axe.run({ runOnly, resultTypes: ['violations'], iframes: false }),
+    WCAG,
   );
-  const found = violations.flatMap(({ id, nodes }) =>
+  return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)}\n${failureSummary}`),
   );
-  assert.deepEqual(found, []);
 }
+
+export const assertAccessible = async (page) => assert.deepEqual(await findWcagFaults(page), []);
 
 /** With SCREENSHOT_DIR set, saves the page there as NAME-390.png and NAME-1024.png. */
 export async function screenshot(page, name, { widths = [390, 1024], height } = {}) {

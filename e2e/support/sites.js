@@ -1,4 +1,4 @@
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export { button } from './interact.js';
 
 export const siteCard = (page, name) =>
   page.getByRole('button').filter({ hasText: name, has: page.getByText('PV', { exact: true }) });
