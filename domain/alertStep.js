@@ -2,6 +2,7 @@ import { roundReading, toThousandths } from './readings.js';
 import { SECOND_MS } from './timing.js';
 
 export const RULE_METRICS = ['socPct', 'tempC'];
+export const COMPARATORS = ['above', 'below'];
 export const SEVERITIES = ['warning', 'critical'];
 export const HYSTERESIS = 2;
 

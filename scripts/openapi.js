@@ -1,37 +1,37 @@
 // Writes docs/openapi.json, or the file given, from the routes of a real server.
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { STATUS_CODES } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { convertSchema } from '@sodaru/yup-to-json-schema';
 import { isSchema } from 'yup';
 import { readConfig } from '../server/config.js';
+import { ERROR, TEXT } from '../server/http/shapes.js';
 import { startServer } from '../server/server.js';
 import { fromRoot } from './shell.js';
 
 const PATH_PARAMETER = /:(\w+)/g;
-const TEXT = { type: 'string' };
 
-const json = (schema) => ({ 'application/json': { schema } });
 const bearer = (description) => ({ type: 'http', scheme: 'bearer', description });
 
-const ERROR = {
-  type: 'object',
-  required: ['code', 'message'],
-  properties: { code: TEXT, message: TEXT, fields: { type: 'object', additionalProperties: TEXT } },
-};
+const namedShapes = new Map();
 
-const COMPONENTS = {
-  securitySchemes: {
-    session: bearer('From signing in, or from `solar-monitor admin token`'),
-    gatewayKey: bearer("The site's gateway key"),
-  },
-  responses: {
-    Error: {
-      description: 'A refusal or a failure',
-      content: json({ type: 'object', required: ['error'], properties: { error: ERROR } }),
-    },
-  },
-};
+// Lists each named shape once, under components, and refers to it there.
+const withReferences = (shape) =>
+  JSON.parse(JSON.stringify(shape), (_key, node) => {
+    if (typeof node?.title !== 'string') return node;
+    namedShapes.set(node.title, node);
+    return { $ref: `#/components/schemas/${node.title}` };
+  });
+
+function responseOf(description, shape) {
+  if (shape === null) return { description };
+  const content = shape.content ?? { 'application/json': { schema: withReferences(shape) } };
+  return { description, content };
+}
+
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value, key)]));
 
 // The converter gives every object a default, and leaves null out of a nullable field's choices.
 function corrected(_key, node) {
@@ -79,15 +79,19 @@ function accessOf({ url, config: { access } }) {
 }
 
 function operationOf(route) {
-  const { summary, tags, body } = route.schema;
+  const { summary, tags, body, replies } = route.schema;
+  if (!replies) throw new Error(`${route.method} ${route.url} describes no replies`);
+  const takes = body ? { 'application/json': body } : route.schema.takes;
   return {
     summary,
     tags,
     ...accessOf(route),
     parameters: parametersOf(route),
-    requestBody: body && { content: json(toJsonSchema(body)) },
+    requestBody: takes && {
+      content: mapValues(takes, (schema) => ({ schema: toJsonSchema(schema) })),
+    },
     responses: {
-      '2XX': { description: 'Success' },
+      ...mapValues(replies, (shape, status) => responseOf(STATUS_CODES[status], shape)),
       '4XX': { $ref: '#/components/responses/Error' },
       '5XX': { $ref: '#/components/responses/Error' },
     },
@@ -106,7 +110,14 @@ const document = {
   info: { title: 'Solar Monitor', version, description },
   security: [{ session: [] }],
   paths,
-  components: COMPONENTS,
+  components: {
+    securitySchemes: {
+      session: bearer('From signing in, or from `solar-monitor admin token`'),
+      gatewayKey: bearer("The site's gateway key"),
+    },
+    responses: { Error: responseOf('A refusal or a failure', ERROR) },
+    schemas: Object.fromEntries(namedShapes),
+  },
 };
 const file = process.argv[2] ?? fromRoot('docs/openapi.json');
 writeFileSync(file, `${JSON.stringify(document, null, 2)}\n`);

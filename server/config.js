@@ -32,7 +32,7 @@ const settings = object({
 
 /** Reads the settings from environment variables. An empty variable counts as unset. */
 export function readConfig(env) {
-  const given = Object.keys(settings.fields).map((name) => [name, env[name] || undefined]);
+  const given = Object.keys(settings.fields).map((name) => [name, env[name]?.trim() || undefined]);
   const values = settings.validateSync(Object.fromEntries(given));
   return {
     host: values.HOST,

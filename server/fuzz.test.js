@@ -3,8 +3,9 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { FIELDS } from '../domain/readings.js';
 import { HOUR_MS, MINUTE_MS } from '../domain/timing.js';
+import { pathIn, setScene } from '../testing/apiScene.js';
 import { SLOT, startControlledSite, STRATEGY } from '../testing/controls.js';
-import { BATTERY, connectGateway, INVERTER } from '../testing/sockets.js';
+import { BATTERY, INVERTER } from '../testing/sockets.js';
 import { documentForm, formOf } from '../testing/uploads.js';
 import { iso, LOW } from '../testing/watchedSite.js';
 
@@ -66,29 +67,6 @@ const SOUND_BODIES = [
   [/./, { ...LOW, enabled: true, deviceKind: 'battery', forSeconds: 5 }],
 ];
 
-const pathOf = (pattern, { ids, userId }) =>
-  pattern
-    .replace(':id', ids[pattern.split('/')[1]])
-    .replace(':userId', userId)
-    .replace(':ticket', 'x');
-
-/** A new account whose site has one of everything, so that requests get past the access check. */
-async function setScene(server, name) {
-  const owner = await server.signIn(`${name}@example.com`);
-  const site = await server.addSite(owner);
-  const gateway = await connectGateway(server, site);
-  await gateway.report(soundReport(server.clock.now()));
-  const ids = { sites: site.id };
-  for (const table of ['devices', 'rules', 'alerts']) {
-    ids[table] = (await owner.get(`/sites/${site.id}/${table}`))[0].id;
-  }
-  ids.pushes = (await owner.put(`/sites/${site.id}/schedule`, { slots: [] })).id;
-  ids.documents = (await owner.post('/documents', documentForm())).id;
-  ids.feedback = (await owner.post('/feedback', { body: 'Hi' })).id;
-  const member = await server.addMember(site, 'viewer');
-  return { owner, site, ids, userId: member.user.id };
-}
-
 /** Gives a check that the server has logged no error, as it would for a failed job or write. */
 function watchErrorLog(t, server) {
   const { mock } = t.mock.method(server.context.log, 'error');
@@ -129,24 +107,25 @@ test('no body, query or address makes a route fail', async (t) => {
   const [from, to] = [iso(Date.now() - HOUR_MS), iso(Date.now())];
   const queryOf = (fields) =>
     new URLSearchParams(Object.entries(fields).map(([key, value]) => [key, asText(value)]));
-  const readers = await setScene(server, 'reader');
+  const readers = await setScene(server);
 
-  for (const [index, { method, url, schema }] of server.context.routes.entries()) {
+  for (const { method, url, schema } of server.context.routes) {
     await t.test(`${method} ${url}`, async () => {
-      const scene = method === 'GET' ? readers : await setScene(server, `writer${index}`);
-      let token = url.startsWith('/gateway') ? scene.site.gatewayKey : scene.owner.token;
+      const scene = method === 'GET' ? readers : await setScene(server);
+      const { owner } = scene.callers;
+      let token = url.startsWith('/gateway') ? scene.site.gatewayKey : owner.token;
       async function send(path, body) {
         const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
         const payload = JSON.stringify(body);
         const { statusCode } = await server.app.inject({ method, url: path, headers, payload });
         assert.ok(statusCode < 500, `${statusCode} for ${path} ${payload}`);
-        if (url === '/auth/signout') ({ token } = await server.signIn(scene.owner.user.email));
+        if (url === '/auth/signout') ({ token } = await server.signIn(owner.user.email));
       }
 
       for (const bad of url.includes(':') ? ['%00', '%ff', 'constructor'] : []) {
-        await send(pathOf(url.replace(/:\w+(?!.*:)/, bad), scene), {});
+        await send(pathIn(scene, url.replace(/:\w+(?!.*:)/, bad)), {});
       }
-      const path = pathOf(url, scene);
+      const path = pathIn(scene, url);
       if (method !== 'GET') {
         const [, sound] = SOUND_BODIES.find(([pattern]) => pattern.test(url));
         const count = method === 'DELETE' ? 5 : REQUESTS_PER_ROUTE;

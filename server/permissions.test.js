@@ -1,11 +1,8 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { HOUR_MS } from '../domain/timing.js';
-import { SLOT, STRATEGY } from '../testing/controls.js';
+import { call, setScene } from '../testing/apiScene.js';
 import { startTestServer } from '../testing/server.js';
-import { connectGateway } from '../testing/sockets.js';
-import { documentForm, formOf, PNG_BYTES } from '../testing/uploads.js';
+import { documentForm } from '../testing/uploads.js';
 
 const OK = 'succeeds';
 const CALLERS = ['owner', 'viewOnlyOwner', 'operator', 'viewer', 'otherAccount', 'nobody'];
@@ -19,71 +16,60 @@ const OWNERS = [OK, OK, 403, 403, 404, 401];
 const ITS_AUTHOR = [OK, 404, 404, 404, 404, 401];
 const sessionIsNoHelp = (status) => CALLERS.map(() => status);
 
-const RULE = { metric: 'socPct', comparator: 'below', value: 30 };
-const lastHour = () =>
-  `from=${new Date(Date.now() - HOUR_MS).toISOString()}&to=${new Date().toISOString()}`;
-
-/**
- * Every route, with who may call it. The optional third part gives the request's `body`, `query`
- * and `id`. Left out, `:id` is the scene's row of the kind that the path starts with.
- */
+// Every route, with who may call it. A third part describes the request, as for `call`.
 const TABLE = [
   ['GET /health', ANYONE],
-  ['POST /gateway/reports', sessionIsNoHelp(401), () => ({ body: { reports: [] } })],
+  ['POST /gateway/reports', sessionIsNoHelp(401)],
 
-  ['POST /auth/start', ANYONE, () => ({ body: { email: `${randomUUID()}@example.com` } })],
+  ['POST /auth/start', ANYONE],
   ['GET /auth/sign-in/:ticket', sessionIsNoHelp(410)],
-  ['POST /auth/sign-in/:ticket', sessionIsNoHelp(410), () => ({ body: { code: '123456' } })],
-  ['POST /auth/token', sessionIsNoHelp(401), () => ({ body: { grant: 'unknown' } })],
+  ['POST /auth/sign-in/:ticket', sessionIsNoHelp(410)],
+  ['POST /auth/token', sessionIsNoHelp(401)],
   ['POST /auth/signout', ACCOUNTS],
   ['GET /me', ACCOUNTS],
-  ['PATCH /me', ACCOUNTS, () => ({ body: { units: 'W' } })],
+  ['PATCH /me', ACCOUNTS],
   ['DELETE /me', ACCOUNTS],
 
   ['GET /sites', ACCOUNTS],
-  ['POST /sites', ACCOUNTS, () => ({ body: { name: 'New', gatewaySerial: 'GW-2' } })],
+  ['POST /sites', ACCOUNTS],
   ['GET /sites/:id', MEMBERS],
-  ['PATCH /sites/:id', OWNERS, () => ({ body: { name: 'Renamed' } })],
+  ['PATCH /sites/:id', OWNERS],
   ['DELETE /sites/:id', OWNERS],
   ['POST /sites/:id/key', OWNERS],
   ['GET /sites/:id/members', MEMBERS],
-  [
-    'POST /sites/:id/members',
-    OWNERS,
-    () => ({ body: { email: 'new@example.com', role: 'owner' } }),
-  ],
-  ['PATCH /sites/:id/members/:userId', OWNERS, () => ({ body: { role: 'owner' } })],
+  ['POST /sites/:id/members', OWNERS],
+  ['PATCH /sites/:id/members/:userId', OWNERS],
   ['DELETE /sites/:id/members/:userId', OWNERS],
 
   ['GET /sites/:id/devices', MEMBERS],
-  ['DELETE /devices/:id', OPERATORS, ({ offlineDeviceId }) => ({ id: offlineDeviceId })],
+  ['DELETE /devices/:id', OPERATORS],
 
   ['GET /sites/:id/rules', MEMBERS],
-  ['POST /sites/:id/rules', OPERATORS, () => ({ body: RULE })],
-  ['POST /sites/:id/rules/preview', MEMBERS, () => ({ body: RULE })],
-  ['PUT /rules/:id', OPERATORS, () => ({ body: RULE })],
+  ['POST /sites/:id/rules', OPERATORS],
+  ['POST /sites/:id/rules/preview', MEMBERS],
+  ['PUT /rules/:id', OPERATORS],
   ['DELETE /rules/:id', OPERATORS],
   ['GET /alerts', ACCOUNTS],
   ['GET /sites/:id/alerts', MEMBERS],
   ['GET /alerts/:id', MEMBERS],
   ['POST /alerts/:id/ack', OPERATORS],
 
-  ['GET /sites/:id/telemetry', MEMBERS, () => ({ query: lastHour() })],
-  ['GET /sites/:id/readings', MEMBERS, () => ({ query: `metric=socPct&${lastHour()}` })],
-  ['GET /sites/:id/reports', MEMBERS, () => ({ query: 'period=day' })],
+  ['GET /sites/:id/telemetry', MEMBERS],
+  ['GET /sites/:id/readings', MEMBERS],
+  ['GET /sites/:id/reports', MEMBERS],
   ['GET /sites/:id/time-to-go', MEMBERS],
 
   ['GET /sites/:id/schedule', MEMBERS],
-  ['PUT /sites/:id/schedule', OPERATORS, () => ({ body: { slots: [SLOT] } })],
+  ['PUT /sites/:id/schedule', OPERATORS],
   ['GET /sites/:id/generator', MEMBERS],
-  ['PUT /sites/:id/generator', OPERATORS, () => ({ body: STRATEGY })],
+  ['PUT /sites/:id/generator', OPERATORS],
   ['GET /devices/:id/estop', MEMBERS],
   ['POST /devices/:id/estop', OPERATORS],
   ['GET /pushes/:id', MEMBERS],
 
   ['GET /documents', ACCOUNTS],
   ['GET /documents', MEMBERS, ({ ids }) => ({ query: `siteId=${ids.sites}` })],
-  ['POST /documents', ACCOUNTS, () => ({ body: documentForm() })],
+  ['POST /documents', ACCOUNTS],
   ['POST /documents', OPERATORS, ({ ids }) => ({ body: documentForm({ siteId: ids.sites }) })],
   ['GET /documents/:id', MEMBERS],
   ['GET /documents/:id', ITS_AUTHOR, ({ ownDocumentId }) => ({ id: ownDocumentId })],
@@ -93,60 +79,9 @@ const TABLE = [
   ['DELETE /documents/:id', ITS_AUTHOR, ({ ownDocumentId }) => ({ id: ownDocumentId })],
 
   ['GET /feedback', ACCOUNTS],
-  ['POST /feedback', ACCOUNTS, () => ({ body: { body: 'Hello' } })],
+  ['POST /feedback', ACCOUNTS],
   ['GET /feedback/:id/screenshot', ITS_AUTHOR],
 ];
-
-async function gatherCallers(server) {
-  const address = () => `${randomUUID()}@example.com`;
-  const owner = await server.signIn(address());
-  const site = await server.addSite(owner);
-  const member = (role) => server.addMember(site, role, address());
-  const callers = {
-    owner,
-    viewOnlyOwner: await member('owner'),
-    operator: await member('operator'),
-    viewer: await member('viewer'),
-    otherAccount: await server.signIn(address()),
-    nobody: server.anonymous,
-  };
-  const { viewOnlyOwner, otherAccount } = callers;
-  await viewOnlyOwner.patch(`/sites/${site.id}/members/${viewOnlyOwner.user.id}`, {
-    viewOnly: true,
-  });
-  // Owning some other site must count for nothing here.
-  await server.addSite(otherAccount);
-  return { site, callers, userId: (await member('viewer')).user.id };
-}
-
-/** A site with one of everything, and a caller of each kind. */
-async function setScene(server) {
-  const { site, callers, userId } = await gatherCallers(server);
-  const { owner } = callers;
-  const gateway = await connectGateway(server, site);
-  await gateway.report({ points: [{ serial: 'B1', socPct: 10 }] });
-  const list = (what) => owner.get(`/sites/${site.id}/${what}`);
-  const devices = await list('devices');
-  const ids = {
-    sites: site.id,
-    devices: devices.find(({ serial }) => serial === 'B1').id,
-    rules: (await list('rules'))[0].id,
-    alerts: (await list('alerts'))[0].id,
-    pushes: (await owner.put(`/sites/${site.id}/schedule`, { slots: [] })).id,
-    documents: (await owner.post('/documents', documentForm({ siteId: site.id }))).id,
-    feedback: (await owner.post('/feedback', formOf({ body: 'Hi', screenshot: PNG_BYTES }))).id,
-  };
-  const offlineDeviceId = devices.find(({ serial }) => serial === 'I1').id;
-  const ownDocumentId = (await owner.post('/documents', documentForm())).id;
-  return { callers, ids, userId, offlineDeviceId, ownDocumentId };
-}
-
-function call(scene, caller, route, describe) {
-  const [method, pattern] = route.split(' ');
-  const { body, query = '', id = scene.ids[pattern.split('/')[1]] } = describe?.(scene) ?? {};
-  const path = pattern.replace(':id', id).replace(':userId', scene.userId).replace(':ticket', 'x');
-  return scene.callers[caller].request(method, `${path}?${query}`, body);
-}
 
 test('the table names every route of the API, and no others', async (t) => {
   const { context } = await startTestServer(t);
@@ -164,7 +99,7 @@ test('every route admits exactly the callers that the table says', async (t) => 
       let scene;
       for (const [index, caller] of CALLERS.entries()) {
         scene ??= await setScene(server);
-        const { status, body } = await call(scene, caller, route, describe);
+        const { status, body } = await call(scene, scene.callers[caller], route, describe);
         const said = `${caller} got ${status} ${JSON.stringify(body)}`;
         assert.equal(status < 300 ? OK : status, expected[index], said);
         if (caller === 'otherAccount') assert.ok(!said.includes(scene.ids.sites), said);

@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { RULE_METRICS, SEVERITIES } from '../alertStep.js';
+import { COMPARATORS, RULE_METRICS, SEVERITIES } from '../alertStep.js';
 import { DEVICE_KINDS } from '../readings.js';
 import { choiceField, decimalField, requiredDecimal, switchField, within } from './fields.js';
 
@@ -18,7 +18,7 @@ function limitThreshold([metric], field) {
 
 export const ruleSchema = object({
   metric: choiceField('Metric', RULE_METRICS).required('Metric is required'),
-  comparator: choiceField('Comparator', ['above', 'below']).required('Comparator is required'),
+  comparator: choiceField('Comparator', COMPARATORS).required('Comparator is required'),
   value: requiredDecimal('Threshold').when('metric', limitThreshold),
   severity: choiceField('Severity', SEVERITIES).default('warning'),
   enabled: switchField('Enabled').default(true),

@@ -3,6 +3,7 @@ import { choiceField, requiredDecimal, within } from './fields.js';
 
 export const MAX_SLOTS = 24;
 export const MIN_POWER_KW = 0.1;
+export const SLOT_MODES = ['charge', 'discharge'];
 export const END_OF_DAY = '24:00';
 
 /** Slot days count from 1, so day `n` is `DAY_NAMES[n - 1]`. */
@@ -86,7 +87,7 @@ const slotFields = (maxPowerKw) =>
       'End must be after the start. To cross midnight, add two slots.',
       (end, { parent }) => !hasTimes(parent) || parent.start < end,
     ),
-    mode: choiceField('Mode', ['charge', 'discharge']).required('Mode is required'),
+    mode: choiceField('Mode', SLOT_MODES).required('Mode is required'),
     powerKw: powerField(maxPowerKw),
     targetSocPct: within(requiredDecimal('Target SOC'), 10, 100, '%').integer(
       'Target SOC must be a whole number',

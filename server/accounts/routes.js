@@ -4,6 +4,7 @@ import { describeRoutes } from '../http/describeRoutes.js';
 import { deleteAccount } from './deleteAccount.js';
 import { removeExpiredGrants } from './grants.js';
 import { removeExpiredSessions } from './sessions.js';
+import { USER } from './shapes.js';
 import { signInRoutes } from './signInRoutes.js';
 import { removeOldSignIns } from './signIns.js';
 import { presentUser, removeLapsedInvitations } from './users.js';
@@ -23,11 +24,16 @@ export async function accountRoutes(app, context) {
     await removeLapsedInvitations(db);
   });
 
-  app.get('/me', route('user', 'The signed-in account'), ({ user }) => presentUser(user, context));
+  app.get('/me', route('user', 'The signed-in account', { replies: { 200: USER } }), ({ user }) =>
+    presentUser(user, context),
+  );
 
   app.patch(
     '/me',
-    route('user', 'Change the name, notifications or units', { body: profileSchema.partial() }),
+    route('user', 'Change the name, notifications or units', {
+      body: profileSchema.partial(),
+      replies: { 200: USER },
+    }),
     async ({ user, body }) => {
       const changes = Object.fromEntries(Object.entries(body).map(toColumn));
       if (Object.keys(changes).length > 0) {
@@ -39,7 +45,7 @@ export async function accountRoutes(app, context) {
 
   app.delete(
     '/me',
-    route('user', 'Delete the account and the sites that only it owns'),
+    route('user', 'Delete the account and the sites that only it owns', { replies: { 204: null } }),
     async ({ user }, reply) => {
       await deleteAccount(context, user.id);
       return reply.status(204).send();

@@ -4,9 +4,11 @@ import { grantSchema, signInSchema, signOutSchema } from '../../domain/schemas/a
 import { describeRoutes } from '../http/describeRoutes.js';
 import { HttpError } from '../http/errors.js';
 import { isoTime } from '../http/isoTime.js';
+import { media, record, TEXT } from '../http/shapes.js';
 import { createGrant, redeemGrant } from './grants.js';
 import { resolveReturnAddress, withGrant } from './returnAddress.js';
 import { createSession, endSessions } from './sessions.js';
+import { SESSION } from './shapes.js';
 import { codePage, endedPage } from './signInPage.js';
 import { beginSignIn, CODE_MINUTES, findOpenSignIn, guessCode } from './signIns.js';
 import { findOrCreateUser, isAdmitted, presentUser } from './users.js';
@@ -15,6 +17,9 @@ import { findOrCreateUser, isAdmitted, presentUser } from './users.js';
 const IPV6_CLIENT_BITS = 64;
 
 const route = describeRoutes('Sign-in');
+
+const PAGE = media(['text/html'], TEXT);
+const CODE_FORM = { 'application/x-www-form-urlencoded': record({ code: TEXT }) };
 
 function deliverCode({ mailer, log }, email, code) {
   if (!mailer) return console.log(`Sign-in code for ${email}: ${code}`);
@@ -48,7 +53,10 @@ export async function signInRoutes(app, context) {
 
   app.post(
     '/auth/start',
-    route('public', 'Send a sign-in code and get the page that takes it', { body: signInSchema }),
+    route('public', 'Send a sign-in code and get the page that takes it', {
+      body: signInSchema,
+      replies: { 200: record({ url: TEXT }) },
+    }),
     async (request) => {
       const { email, codeChallenge = null } = request.body;
       const { returnTo, pageOrigin } = resolveReturnAddress(request, config);
@@ -63,13 +71,16 @@ export async function signInRoutes(app, context) {
 
   app.get(
     '/auth/sign-in/:ticket',
-    route('public', 'The page that takes the code'),
+    route('public', 'The page that takes the code', { replies: { 200: PAGE, 410: PAGE } }),
     (request, reply) => showPage(reply, request.params.ticket),
   );
 
   app.post(
     '/auth/sign-in/:ticket',
-    route('public', 'Check the code and return to the app with a grant'),
+    route('public', 'Check the code and return to the app with a grant', {
+      takes: CODE_FORM,
+      replies: { 303: null, 410: PAGE, 422: PAGE },
+    }),
     async (request, reply) => {
       const { ticket } = request.params;
       const typed = request.body?.code;
@@ -95,7 +106,10 @@ export async function signInRoutes(app, context) {
 
   app.post(
     '/auth/token',
-    route('public', 'Trade a grant for a session', { body: grantSchema }),
+    route('public', 'Trade a grant for a session', {
+      body: grantSchema,
+      replies: { 200: SESSION },
+    }),
     (request) =>
       db.transaction().execute(async (trx) => {
         const userId = await redeemGrant(trx, request.body, clock.now());
@@ -112,7 +126,10 @@ export async function signInRoutes(app, context) {
 
   app.post(
     '/auth/signout',
-    route('user', 'End this session, or all sessions of the account', { body: signOutSchema }),
+    route('user', 'End this session, or all sessions of the account', {
+      body: signOutSchema,
+      replies: { 204: null },
+    }),
     async ({ user, body }, reply) => {
       const sessionId = body.everywhere ? undefined : user.sessionId;
       await endSessions(context, { userId: user.id, sessionId });

@@ -1,23 +1,26 @@
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { parseInstant } from '../../domain/isoInstant.js';
 import { choiceField, decimalField, textField, within } from '../../domain/schemas/fields.js';
+import { describeRoutes } from '../http/describeRoutes.js';
 import { invalidField } from '../http/errors.js';
+import { listOf } from '../http/shapes.js';
+import { instantField, restorePlusSign } from '../http/timeFields.js';
 import { alertView, findAlert, publishAlerts, selectAlerts } from './alerts.js';
+import { ALERT } from './shapes.js';
 
-const tags = ['Alerts'];
+const route = describeRoutes('Alerts');
 
 const pageQuery = object({
-  limit: within(decimalField('limit'), 1, 1000).integer().nonNullable().default(100),
-  before: textField('before', 64),
+  limit: within(decimalField('limit'), 1, 1000)
+    .integer('limit must be a whole number')
+    .nonNullable('limit must be a number')
+    .default(100),
+  before: textField('before', 64).transform(restorePlusSign),
 });
 
 const siteQuery = pageQuery.shape({
   state: choiceField('state', ['active', 'all']).default('all'),
-  since: string().test(
-    'instant',
-    'since must be an ISO 8601 time with an offset',
-    (text) => text === undefined || !Number.isNaN(parseInstant(text)),
-  ),
+  since: instantField('since'),
 });
 
 export async function alertRoutes(app, context) {
@@ -54,19 +57,19 @@ export async function alertRoutes(app, context) {
 
   app.get(
     '/alerts',
-    {
-      config: { access: 'user' },
-      schema: { summary: 'List the open alerts of all your sites', tags, querystring: pageQuery },
-    },
+    route('user', 'List the open alerts of all your sites', {
+      querystring: pageQuery,
+      replies: { 200: listOf(ALERT) },
+    }),
     (request) => page(alertsOfUser(request.user.id).where('clearedAt', 'is', null), request),
   );
 
   app.get(
     '/sites/:id/alerts',
-    {
-      config: { access: 'viewer' },
-      schema: { summary: "List a site's alerts, newest first", tags, querystring: siteQuery },
-    },
+    route('viewer', "List a site's alerts, newest first", {
+      querystring: siteQuery,
+      replies: { 200: listOf(ALERT) },
+    }),
     (request) => {
       const { state, since } = request.query;
       const query = selectAlerts(db)
@@ -77,15 +80,13 @@ export async function alertRoutes(app, context) {
     },
   );
 
-  app.get(
-    '/alerts/:id',
-    { config: { access: 'viewer' }, schema: { summary: 'Get an alert', tags } },
-    ({ row }) => findAlert(db, row.id),
+  app.get('/alerts/:id', route('viewer', 'Get an alert', { replies: { 200: ALERT } }), ({ row }) =>
+    findAlert(db, row.id),
   );
 
   app.post(
     '/alerts/:id/ack',
-    { config: { access: 'operator' }, schema: { summary: 'Acknowledge an alert', tags } },
+    route('operator', 'Acknowledge an alert', { replies: { 200: ALERT } }),
     async ({ row: { id }, user }) => {
       const acknowledged = await db
         .updateTable('alerts')

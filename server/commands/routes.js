@@ -2,12 +2,15 @@ import { DEVICE_NOT_CONNECTED, unsupportedReason } from '../../domain/commands.j
 import { roundReading } from '../../domain/readings.js';
 import { generatorSchema } from '../../domain/schemas/generator.js';
 import { scheduleSchema } from '../../domain/schemas/schedule.js';
+import { presenceOf } from '../devices/devices.js';
+import { describeRoutes } from '../http/describeRoutes.js';
 import { HttpError, notFound } from '../http/errors.js';
 import { isoTime } from '../http/isoTime.js';
 import { validate } from '../http/validation.js';
 import { startCourier } from './courier.js';
 import { createLifecycle } from './lifecycle.js';
 import { newestPush, pushView } from './pushes.js';
+import { GENERATOR_STRATEGY, NEWEST_PUSH, PUSH, SCHEDULE } from './shapes.js';
 import { isStopAlert } from './stops.js';
 
 const NO_STRATEGY = {
@@ -18,10 +21,7 @@ const NO_STRATEGY = {
   maxOutputPct: null,
 };
 
-const route = (access, summary, body) => ({
-  config: { access },
-  schema: { summary, tags: ['Controls'], ...(body && { body }) },
-});
+const route = describeRoutes('Controls');
 
 /** The combined rating of the site's inverters, or null if the gateway has given none. */
 async function inverterRating(db, siteId) {
@@ -65,7 +65,9 @@ export async function commandRoutes(app, context) {
 
   app.get(
     '/sites/:id/schedule',
-    route('viewer', 'The storage schedule that the gateway last applied'),
+    route('viewer', 'The storage schedule that the gateway last applied', {
+      replies: { 200: SCHEDULE },
+    }),
     async ({ site }) => {
       const plan = await readPlan(site.id, 'schedule', { slots: [] });
       const identify = (slot, index) => ({
@@ -83,7 +85,10 @@ export async function commandRoutes(app, context) {
 
   app.put(
     '/sites/:id/schedule',
-    route('operator', 'Send a storage schedule to the gateway', scheduleSchema(null)),
+    route('operator', 'Send a storage schedule to the gateway', {
+      body: scheduleSchema(null),
+      replies: { 200: PUSH },
+    }),
     async (request) => {
       const schema = scheduleSchema(await inverterRating(db, request.site.id));
       return send(request, 'schedule', validate(schema, request.body));
@@ -92,34 +97,45 @@ export async function commandRoutes(app, context) {
 
   app.get(
     '/sites/:id/generator',
-    route('viewer', 'The generator strategy that the gateway last applied'),
+    route('viewer', 'The generator strategy that the gateway last applied', {
+      replies: { 200: GENERATOR_STRATEGY },
+    }),
     ({ site }) => readPlan(site.id, 'generator', NO_STRATEGY),
   );
 
   app.put(
     '/sites/:id/generator',
-    route('operator', 'Send a generator strategy to the gateway', generatorSchema),
+    route('operator', 'Send a generator strategy to the gateway', {
+      body: generatorSchema,
+      replies: { 200: PUSH },
+    }),
     (request) => send(request, 'generator', request.body),
   );
 
   app.get(
     '/devices/:id/estop',
-    route('viewer', "A device's newest emergency stop"),
+    route('viewer', "A device's newest emergency stop", { replies: { 200: NEWEST_PUSH } }),
     async ({ site, row: device }) => {
       const push = await newestPush(db, { siteId: site.id, deviceId: device.id });
       return { push: push ? pushView(push) : null };
     },
   );
 
-  app.post('/devices/:id/estop', route('operator', 'Stop a device'), async (request, reply) => {
-    const { id, siteId, kind, serial, retiredAt } = request.row;
-    if (retiredAt !== null) throw notFound('device');
-    const { online } =
-      kind === 'gateway' ? ingest.presence(siteId) : ingest.devicePresence(siteId, id);
-    if (!online) throw new HttpError(422, DEVICE_NOT_CONNECTED);
-    const push = await send(request, 'estop', { serial }, id);
-    return reply.status(201).send(push);
-  });
+  app.post(
+    '/devices/:id/estop',
+    route('operator', 'Stop a device', { replies: { 201: PUSH } }),
+    async (request, reply) => {
+      const { id, serial, retiredAt } = request.row;
+      if (retiredAt !== null) throw notFound('device');
+      if (!presenceOf(ingest, request.row).online) throw new HttpError(422, DEVICE_NOT_CONNECTED);
+      const push = await send(request, 'estop', { serial }, id);
+      return reply.status(201).send(push);
+    },
+  );
 
-  app.get('/pushes/:id', route('viewer', 'One command and its state'), ({ row }) => pushView(row));
+  app.get(
+    '/pushes/:id',
+    route('viewer', 'One command and its state', { replies: { 200: PUSH } }),
+    ({ row }) => pushView(row),
+  );
 }

@@ -1,20 +1,21 @@
+import { describeRoutes } from '../http/describeRoutes.js';
 import { HttpError } from '../http/errors.js';
 import { isoTime } from '../http/isoTime.js';
-import { listDevices } from './devices.js';
+import { listOf } from '../http/shapes.js';
+import { listDevices, presenceOf } from './devices.js';
+import { DEVICE } from './shapes.js';
 
-const tags = ['Devices'];
+const route = describeRoutes('Devices');
 
 export async function deviceRoutes(app, { db, ingest }) {
   function deviceView({ slot, retiredAt, ...device }) {
-    const own = ingest.devicePresence(device.siteId, device.id);
-    // A gateway measures nothing itself: every report shows that it is there.
-    const { online, lastSeen } = device.kind === 'gateway' ? ingest.presence(device.siteId) : own;
-    return { ...device, online, lastSeen: isoTime(lastSeen), latest: own.latest };
+    const { online, lastSeen, latest } = presenceOf(ingest, device);
+    return { ...device, online, lastSeen: isoTime(lastSeen), latest };
   }
 
   app.get(
     '/sites/:id/devices',
-    { config: { access: 'viewer' }, schema: { summary: "List a site's devices", tags } },
+    route('viewer', "List a site's devices", { replies: { 200: listOf(DEVICE) } }),
     async ({ site }) => {
       const devices = await listDevices(db, site.id);
       return devices.filter((device) => !device.retiredAt).map(deviceView);
@@ -23,7 +24,7 @@ export async function deviceRoutes(app, { db, ingest }) {
 
   app.delete(
     '/devices/:id',
-    { config: { access: 'operator' }, schema: { summary: 'Retire an offline device', tags } },
+    route('operator', 'Retire an offline device', { replies: { 204: null } }),
     async ({ site, row }, reply) => {
       if (!(await ingest.retireDevice(site.id, row.id))) {
         throw new HttpError(422, `${row.name} is online. Only an offline device can be retired.`);

@@ -10,10 +10,12 @@ import { requireRow, requireSite } from '../http/access.js';
 import { describeRoutes } from '../http/describeRoutes.js';
 import { invalidField, notFound } from '../http/errors.js';
 import { isoTime } from '../http/isoTime.js';
+import { listOf } from '../http/shapes.js';
 import { validate } from '../http/validation.js';
 import { lockSite } from '../sites/sites.js';
 import { attachFile, removeFile, removeUnusedFiles } from './files.js';
-import { acceptUploads, receiveUpload, sendFile } from './transfer.js';
+import { DOCUMENT } from './shapes.js';
+import { acceptUploads, fileReply, receiveUpload, sendFile, uploadForm } from './transfer.js';
 
 const route = describeRoutes('Documents');
 
@@ -79,6 +81,7 @@ export async function documentRoutes(app, context) {
     '/documents',
     route('user', "A site's documents, or without siteId the account's own; newest first", {
       querystring: documentListSchema,
+      replies: { 200: listOf(DOCUMENT) },
     }),
     async ({ user, query: { siteId } }) => {
       if (siteId) await requireSite(db, user.id, siteId, 'viewer');
@@ -96,7 +99,10 @@ export async function documentRoutes(app, context) {
 
   app.post(
     '/documents',
-    route('user', 'Upload a multipart form with file, title, category and, for a site, siteId'),
+    route('user', 'Upload a document to a site, or without siteId to the account', {
+      takes: uploadForm(documentSchema, 'file'),
+      replies: { 201: DOCUMENT },
+    }),
     async (request, reply) => {
       const document = await receiveUpload(context, request, DOCUMENT_TYPES, (fields, file) =>
         addDocument(request.user, fields, file),
@@ -106,20 +112,30 @@ export async function documentRoutes(app, context) {
     },
   );
 
-  app.get('/documents/:id', route('user', 'One document'), async (request) =>
-    present(await requireDocument(request, 'viewer')),
+  app.get(
+    '/documents/:id',
+    route('user', 'One document', { replies: { 200: DOCUMENT } }),
+    async (request) => present(await requireDocument(request, 'viewer')),
   );
 
-  app.get('/documents/:id/file', route('user', 'Download a document'), async (request, reply) => {
-    const document = await requireDocument(request, 'viewer');
-    return sendFile(reply, db, document, document.title);
-  });
+  app.get(
+    '/documents/:id/file',
+    route('user', 'Download a document', { replies: { 200: fileReply(DOCUMENT_TYPES) } }),
+    async (request, reply) => {
+      const document = await requireDocument(request, 'viewer');
+      return sendFile(reply, db, document, document.title);
+    },
+  );
 
-  app.delete('/documents/:id', route('user', 'Delete a document'), async (request, reply) => {
-    const document = await requireDocument(request, 'operator');
-    await db.deleteFrom('documents').where('id', '=', document.id).execute();
-    announce(document);
-    await removeFile(db, document.id);
-    return reply.status(204).send();
-  });
+  app.delete(
+    '/documents/:id',
+    route('user', 'Delete a document', { replies: { 204: null } }),
+    async (request, reply) => {
+      const document = await requireDocument(request, 'operator');
+      await db.deleteFrom('documents').where('id', '=', document.id).execute();
+      announce(document);
+      await removeFile(db, document.id);
+      return reply.status(204).send();
+    },
+  );
 }

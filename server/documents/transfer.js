@@ -2,9 +2,11 @@ import { Readable } from 'node:stream';
 import multipart from '@fastify/multipart';
 import contentDisposition from 'content-disposition';
 import { fileTypeFromBuffer } from 'file-type';
+import { string } from 'yup';
 import { MAX_UPLOAD_BYTES } from '../../domain/limits.js';
 import { DOCUMENT_TYPES } from '../../domain/schemas/document.js';
 import { HttpError, invalidField, toHttpError } from '../http/errors.js';
+import { BYTES, media } from '../http/shapes.js';
 import { appendChunk, createFile, readChunks, removeFile } from './files.js';
 
 // Small enough that writing one holds the database for a few milliseconds.
@@ -14,6 +16,16 @@ const LIMITS = { files: 1, fileSize: MAX_UPLOAD_BYTES, fields: 8, fieldSize: 16 
 
 export const acceptUploads = (app) =>
   app.register(multipart, { limits: LIMITS, throwFileSizeLimit: false });
+
+/** For a route's description: a form with the fields of a yup schema, and one file. */
+export const uploadForm = (schema, fileField) => ({
+  'multipart/form-data': schema.shape({
+    [fileField]: string().defined().meta({ jsonSchema: BYTES }),
+  }),
+});
+
+/** For a route's description: what `sendFile` sends. */
+export const fileReply = (types) => media(Object.keys(types), BYTES);
 
 /** Blames the caller for whatever goes wrong while their form is being parsed. */
 async function* parsed(items) {
@@ -42,6 +54,9 @@ async function* inChunks(stream) {
   if (size > 0) yield Buffer.concat(pieces);
 }
 
+// A form sends each line break as CR LF, which would count twice against a text's length.
+const asTyped = (value) => (typeof value === 'string' ? value.replaceAll('\r\n', '\n') : value);
+
 // The name and type that the sender claims are never trusted.
 async function typeOf(firstChunk, types) {
   const found = await fileTypeFromBuffer(firstChunk).catch(() => undefined);
@@ -61,7 +76,7 @@ export async function receiveUpload({ db, clock }, request, types, save) {
   try {
     for await (const part of parsed(request.parts())) {
       if (part.type === 'field') {
-        fields.set(part.fieldname, part.value);
+        fields.set(part.fieldname, asTyped(part.value));
         continue;
       }
       for await (const chunk of inChunks(part.file)) {

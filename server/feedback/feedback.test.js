@@ -58,3 +58,12 @@ test('an account can send 100 messages a day', async (t) => {
   await server.skip(DAY_MS);
   await user.post('/feedback', { body: 'Hi' });
 });
+
+test('a message is the same text with a screenshot as without', async (t) => {
+  const server = await startTestServer(t);
+  const user = await server.signIn();
+  const body = `<b>${'a\n'.repeat(996)}</b> `;
+  const sent = await user.post('/feedback', formOf({ body, screenshot: PNG_BYTES }));
+  assert.equal(sent.body, body.trim());
+  assert.equal((await user.post('/feedback', { body })).body, sent.body);
+});

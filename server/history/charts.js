@@ -5,14 +5,22 @@ import { seriesJson } from './seriesJson.js';
 import { readTotals } from './totals.js';
 
 const POWERS = ['pvKw', 'loadKw', 'importKw', 'exportKw', 'batteryKw', 'genKw'];
-const NAMES = [...POWERS, 'socPct', 'socMinPct', 'socMaxPct', 'tempC', 'tempMinC', 'tempMaxC'];
+export const CHART_FIELDS = [
+  ...POWERS,
+  'socPct',
+  'socMinPct',
+  'socMaxPct',
+  'tempC',
+  'tempMinC',
+  'tempMaxC',
+];
 
 const POWER_LAYOUTS = POWERS.map((name) => LAYOUT[name]);
 const LEVEL_LAYOUTS = [LAYOUT.socPct, LAYOUT.tempC];
 
 // In a gap the means are NaN and the extremes infinite, and both are written as null.
 function chartValues(totals) {
-  const values = new Float64Array((totals.length / MEASURES) * NAMES.length);
+  const values = new Float64Array((totals.length / MEASURES) * CHART_FIELDS.length);
   for (let at = 0, next = 0; at < totals.length; at += MEASURES) {
     for (const { heldMs, sum } of POWER_LAYOUTS) {
       values[next++] = totals[at + sum] / totals[at + heldMs];
@@ -32,5 +40,5 @@ function chartValues(totals) {
 export async function readChart(source, { from, to, granularity }) {
   const edges = periodEdges(granularity, from, to, source.site.timezone);
   const totals = await readTotals(source, edges, { wholeDays: granularity === 'day' });
-  return seriesJson({ granularity }, edges.slice(0, -1), NAMES, chartValues(totals));
+  return seriesJson({ granularity }, edges.slice(0, -1), CHART_FIELDS, chartValues(totals));
 }

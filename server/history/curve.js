@@ -7,6 +7,8 @@ import { UNKNOWN } from './columns.js';
 import { scanReadings } from './scan.js';
 import { seriesJson } from './seriesJson.js';
 
+export const CURVE_FIELDS = ['min', 'mean', 'max'];
+
 function addColumn(buckets, values, { block: { times }, first, end }, afterLast) {
   const untilOf = (row) => heldUntil(times[row], row + 1 < end ? times[row + 1] : afterLast);
   for (let row = first; row < end; row++) {
@@ -50,5 +52,5 @@ export async function readCurve(source, devices, { metric, from, to, buckets: mo
     return [min, meanLevel(buckets.heldMs(at), buckets.sum(at), min, max), max];
   });
   const head = { from: isoTime(from), to: isoTime(to), bucketMs };
-  return seriesJson(head, times, ['min', 'mean', 'max'], Float64Array.from(values));
+  return seriesJson(head, times, CURVE_FIELDS, Float64Array.from(values));
 }

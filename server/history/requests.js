@@ -1,5 +1,4 @@
-import moment from 'moment-timezone';
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { RULE_METRICS } from '../../domain/alertStep.js';
 import {
   GRANULARITIES,
@@ -13,44 +12,16 @@ import { choiceField, decimalField, textField, within } from '../../domain/schem
 import { ruleSchema } from '../../domain/schemas/rule.js';
 import { DAY_MS } from '../../domain/timing.js';
 import { invalidField } from '../http/errors.js';
+import { dateField, instantField } from '../http/timeFields.js';
 
 const DEFAULT_SPAN_MS = 7 * DAY_MS;
 const MAX_5MIN_DAYS = 31;
 const MAX_REPORT_DAYS = { day: MAX_RANGE_DAYS, month: 30 * 366, year: 30 * 366 };
 const MAX_BUCKETS = 2000;
 
-const DATE = /^(19[7-9]\d|2\d{3})-\d\d-\d\d$/;
-const TIME_OF_DAY = /^T\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
-const DATE_LENGTH = 'YYYY-MM-DD'.length;
+export const REPORT_PERIODS = Object.keys(MAX_REPORT_DAYS);
 
-// Date.parse alone would take 30 February for 2 March.
-const isDate = (text) =>
-  DATE.test(text) && moment.utc(text.split('-').map((part, at) => part - (at === 1))).isValid();
-
-const isInstant = (text) =>
-  isDate(text.slice(0, DATE_LENGTH)) &&
-  TIME_OF_DAY.test(text.slice(DATE_LENGTH)) &&
-  !Number.isNaN(Date.parse(text));
-
-function formatted(name, isSound, expected) {
-  const message = `${name} must be ${expected}`;
-  return string()
-    .typeError(message)
-    .nonNullable(message)
-    .test('format', message, (text) => typeof text !== 'string' || isSound(text));
-}
-
-// An unescaped plus sign in a query arrives as a space.
-const instant = (name) =>
-  formatted(
-    name,
-    isInstant,
-    'an ISO 8601 time with an offset, such as 2026-07-14T09:30:00Z',
-  ).transform((text) => (typeof text === 'string' ? text.replace(/ (?=\d\d:\d\d$)/, '+') : text));
-
-const date = (name) => formatted(name, isDate, 'a date from 1970 on, such as 2026-07-14');
-
-const instants = { from: instant('from'), to: instant('to') };
+const instants = { from: instantField('from'), to: instantField('to') };
 
 export const chartQuery = object({
   ...instants,
@@ -58,9 +29,9 @@ export const chartQuery = object({
 });
 
 export const reportQuery = object({
-  period: choiceField('period', Object.keys(MAX_REPORT_DAYS)).default('day'),
-  from: date('from'),
-  to: date('to'),
+  period: choiceField('period', REPORT_PERIODS).default('day'),
+  from: dateField('from'),
+  to: dateField('to'),
 });
 
 export const previewBody = ruleSchema.shape(instants);

@@ -2,8 +2,10 @@ import { timeToGo } from '../../domain/timeToGo.js';
 import { LIVE_WINDOW_MS } from '../../domain/timing.js';
 import { listRules } from '../alerts/rules.js';
 import { listDevices } from '../devices/devices.js';
+import { describeRoutes } from '../http/describeRoutes.js';
 import { HttpError, notFound } from '../http/errors.js';
 import { isoTime } from '../http/isoTime.js';
+import { listOf } from '../http/shapes.js';
 import { sortRecords } from './blocks.js';
 import { readChart } from './charts.js';
 import { readCurve } from './curve.js';
@@ -20,15 +22,13 @@ import {
   reportRange,
   timeRange,
 } from './requests.js';
+import { CHART, CURVE, PREVIEW, REPORT, TIME_TO_GO } from './shapes.js';
 import { readChargeTrend } from './trend.js';
 import { startUpkeep } from './upkeep.js';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 
-const forViewers = (summary, schema) => ({
-  config: { access: 'viewer' },
-  schema: { summary, tags: ['History'], ...schema },
-});
+const route = describeRoutes('History');
 
 // A retired device may be asked for by its id, since its alerts stay in the list.
 function curveDevices({ deviceId, ...rule }, site) {
@@ -59,7 +59,10 @@ export async function historyRoutes(app, context) {
 
   app.get(
     '/sites/:id/telemetry',
-    forViewers("Chart a site's power, charge and temperature", { querystring: chartQuery }),
+    route('viewer', "Chart a site's power, charge and temperature", {
+      querystring: chartQuery,
+      replies: { 200: CHART },
+    }),
     async ({ site, query }, reply) => {
       const range = chartRange(query, site.timezone, clock.now());
       const json = await withHistory(site, (source) => readChart(source, range));
@@ -69,7 +72,10 @@ export async function historyRoutes(app, context) {
 
   app.get(
     '/sites/:id/reports',
-    forViewers('List energy reports by day, month or year', { querystring: reportQuery }),
+    route('viewer', 'List energy reports by day, month or year', {
+      querystring: reportQuery,
+      replies: { 200: listOf(REPORT) },
+    }),
     async ({ site, query }) => {
       const now = clock.now();
       const range = reportRange(query, site.timezone, now);
@@ -79,7 +85,10 @@ export async function historyRoutes(app, context) {
 
   app.post(
     '/sites/:id/rules/preview',
-    forViewers('Show when a rule would have alerted', { body: previewBody }),
+    route('viewer', 'Show when a rule would have alerted', {
+      body: previewBody,
+      replies: { 200: PREVIEW },
+    }),
     async ({ site, body }) => {
       const { from, to } = timeRange(body, site.timezone, clock.now());
       // Live alerts also judge readings from a clock that runs a little fast.
@@ -93,7 +102,10 @@ export async function historyRoutes(app, context) {
 
   app.get(
     '/sites/:id/readings',
-    forViewers('Chart the readings that a rule watches', { querystring: curveQuery }),
+    route('viewer', 'Chart the readings that a rule watches', {
+      querystring: curveQuery,
+      replies: { 200: CURVE },
+    }),
     async ({ site, query }, reply) => {
       const range = timeRange(query, site.timezone, clock.now());
       const json = await withHistory(site, (source) =>
@@ -105,7 +117,9 @@ export async function historyRoutes(app, context) {
 
   app.get(
     '/sites/:id/time-to-go',
-    forViewers('Estimate the time until the battery is full or low'),
+    route('viewer', 'Estimate the time until the battery is full or low', {
+      replies: { 200: TIME_TO_GO },
+    }),
     async ({ site }) => {
       const { online, latest } = ingest.presence(site.id);
       if (!online || latest?.socPct == null || latest.partialFields.includes('socPct')) {

@@ -1,20 +1,32 @@
 import { MAX_MESSAGE_BYTES } from '../../domain/limits.js';
+import { describeRoutes } from '../http/describeRoutes.js';
 import { databaseUnavailable, HttpError } from '../http/errors.js';
+import { choice, COUNT, listOf, record, TEXT } from '../http/shapes.js';
 import { bearerToken } from '../secrets.js';
 import { describeDevices } from './equipment.js';
 import { isFlooding, MAX_MESSAGES_PER_MINUTE } from './floodLimit.js';
 import { takeReports } from './intake.js';
 import { checkPostedReports, POSTED_REPORTS } from './messages.js';
 
+const UNLIMITED = { rateLimit: false };
+
+const HEALTH = record({ status: choice('ok') });
+const RECEIPT = record(
+  { rejected: listOf(record({ index: COUNT, reason: TEXT })) },
+  { warning: TEXT },
+);
+
 export async function ingestRoutes(app, { clock, ingest }) {
   const siteOf = (request) => ingest.siteForKey(bearerToken(request.headers));
 
   app.get(
     '/health',
-    {
-      config: { access: 'public', rateLimit: false },
-      schema: { summary: 'Answer 200 while reports can be stored', tags: ['Server'] },
-    },
+    describeRoutes('Server')(
+      'public',
+      'Answer 200 while reports can be stored',
+      { replies: { 200: HEALTH } },
+      UNLIMITED,
+    ),
     async () => {
       if (!ingest.isReady) throw databaseUnavailable();
       return { status: 'ok' };
@@ -24,13 +36,13 @@ export async function ingestRoutes(app, { clock, ingest }) {
   app.post(
     '/gateway/reports',
     {
-      config: { access: 'public', rateLimit: false },
+      ...describeRoutes('Gateway')(
+        'public',
+        "Store reports, with the site's gateway key as the bearer token",
+        { body: POSTED_REPORTS, replies: { 200: RECEIPT } },
+        UNLIMITED,
+      ),
       bodyLimit: MAX_MESSAGE_BYTES,
-      schema: {
-        summary: "Store reports, with the site's gateway key as the bearer token",
-        tags: ['Gateway'],
-        body: POSTED_REPORTS,
-      },
       validatorCompiler: () => (body) => {
         const problem = checkPostedReports(body, 'body');
         return problem ? { error: new HttpError(422, problem) } : { value: body };

@@ -1,6 +1,8 @@
 import { memberChangeSchema, memberSchema } from '../../domain/schemas/site.js';
 import { describeRoutes } from '../http/describeRoutes.js';
+import { listOf } from '../http/shapes.js';
 import { addMember, changeMember, listMembers, removeMember } from './members.js';
+import { MEMBER } from './shapes.js';
 
 const route = describeRoutes('Members');
 
@@ -12,13 +14,18 @@ export async function memberRoutes(app, { db, clock, bus }) {
     bus.siteChanged(site.id, 'members');
   }
 
-  app.get('/sites/:id/members', route('viewer', "A site's members"), ({ site }) =>
-    listMembers(db, site.id),
+  app.get(
+    '/sites/:id/members',
+    route('viewer', "A site's members", { replies: { 200: listOf(MEMBER) } }),
+    ({ site }) => listMembers(db, site.id),
   );
 
   app.post(
     '/sites/:id/members',
-    route('owner', 'Add a member, who can then sign in', { body: memberSchema }),
+    route('owner', 'Add a member, who can then sign in', {
+      body: memberSchema,
+      replies: { 201: MEMBER },
+    }),
     async (request, reply) => {
       const member = await db
         .transaction()
@@ -32,6 +39,7 @@ export async function memberRoutes(app, { db, clock, bus }) {
     '/sites/:id/members/:userId',
     route('owner', "Change a member's role, or your own view-only flag", {
       body: memberChangeSchema,
+      replies: { 200: MEMBER },
     }),
     async (request) => {
       const member = await db
@@ -44,7 +52,7 @@ export async function memberRoutes(app, { db, clock, bus }) {
 
   app.delete(
     '/sites/:id/members/:userId',
-    route('viewer', 'Leave the site or, as an owner, remove a member'),
+    route('viewer', 'Leave the site or, as an owner, remove a member', { replies: { 204: null } }),
     async (request, reply) => {
       const { userId } = request.params;
       await db.transaction().execute((trx) => removeMember(trx, acting(request), userId));

@@ -2,6 +2,7 @@ import { siteSchema } from '../../domain/schemas/site.js';
 import { lockUser } from '../accounts/users.js';
 import { unreadAndOpenCounts } from '../alerts/alerts.js';
 import { describeRoutes } from '../http/describeRoutes.js';
+import { listOf } from '../http/shapes.js';
 import { hashSecret, newSecret } from '../secrets.js';
 import { createSite } from './createSite.js';
 import { memberRoutes } from './memberRoutes.js';
@@ -11,6 +12,7 @@ import {
   runWhileCallerWaits,
   startFinishingRemovals,
 } from './removal.js';
+import { GATEWAY_KEY, NEW_SITE, SITE } from './shapes.js';
 import { listSites, presentSite, requireRoomForSite } from './sites.js';
 
 const route = describeRoutes('Sites');
@@ -31,17 +33,24 @@ export async function siteRoutes(app, context) {
     bus.siteChanged(site.id, 'site');
   }
 
-  app.get('/sites', route('user', 'All sites of the account'), async ({ user }) => {
-    const [sites, alerts] = await Promise.all([
-      listSites(db, user.id),
-      unreadAndOpenCounts(db, user.id),
-    ]);
-    return sites.map((site) => presentSite(site, ingest.presence(site.id), alerts.get(site.id)));
-  });
+  app.get(
+    '/sites',
+    route('user', 'All sites of the account', { replies: { 200: listOf(SITE) } }),
+    async ({ user }) => {
+      const [sites, alerts] = await Promise.all([
+        listSites(db, user.id),
+        unreadAndOpenCounts(db, user.id),
+      ]);
+      return sites.map((site) => presentSite(site, ingest.presence(site.id), alerts.get(site.id)));
+    },
+  );
 
   app.post(
     '/sites',
-    route('user', 'Add a site; its gateway key is shown only here', { body: siteSchema }),
+    route('user', 'Add a site; its gateway key is shown only here', {
+      body: siteSchema,
+      replies: { 201: NEW_SITE },
+    }),
     async ({ user, body }, reply) => {
       const { site, gatewayKey } = await db.transaction().execute(async (trx) => {
         await lockUser(trx, user.id);
@@ -53,11 +62,16 @@ export async function siteRoutes(app, context) {
     },
   );
 
-  app.get('/sites/:id', route('viewer', 'One site'), ({ site, user }) => present(site, user));
+  app.get('/sites/:id', route('viewer', 'One site', { replies: { 200: SITE } }), ({ site, user }) =>
+    present(site, user),
+  );
 
   app.patch(
     '/sites/:id',
-    route('owner', "Change a site's details", { body: siteSchema.partial() }),
+    route('owner', "Change a site's details", {
+      body: siteSchema.partial(),
+      replies: { 200: SITE },
+    }),
     async ({ site, user, body }) => {
       if (Object.keys(body).length > 0) await change(site, body);
       return present({ ...site, ...body }, user);
@@ -66,7 +80,9 @@ export async function siteRoutes(app, context) {
 
   app.post(
     '/sites/:id/key',
-    route('owner', 'Replace the gateway key; the old one stops working at once'),
+    route('owner', 'Replace the gateway key; the old one stops working at once', {
+      replies: { 200: GATEWAY_KEY },
+    }),
     async ({ site }) => {
       const gatewayKey = newSecret('gateway');
       await change(site, { gatewayKeyHash: hashSecret(gatewayKey) });
@@ -76,7 +92,9 @@ export async function siteRoutes(app, context) {
 
   app.delete(
     '/sites/:id',
-    route('owner', 'Delete a site with its members, history and documents'),
+    route('owner', 'Delete a site with its members, history and documents', {
+      replies: { 204: null },
+    }),
     async ({ site }, reply) => {
       const userIds = await db
         .transaction()
