@@ -3,9 +3,12 @@ import { EmptyState, Loaded } from '../components/States';
 import { useSite, useSites } from '../hooks/useSite';
 
 function MissingSite({ navigation }) {
+  const sites = useSites();
+  // A cached list may be older than the site, so it settles nothing while a newer one is on its way.
+  const settled = sites.isFetching ? { isFetching: true } : sites;
   return (
     <Screen title="Site">
-      <Loaded resource={useSites()}>
+      <Loaded resource={settled}>
         {() => (
           <EmptyState
             icon="map-marker-off-outline"

@@ -4,16 +4,22 @@ import { newestReadings, restoreReadings } from './readings';
 import { queryClient } from './resources';
 import { storedValue } from './storage';
 
-/** For each of the two stored values. Android cannot read back one of more than 2 MB. */
+/** For each of the four stored values. Android cannot read back one of more than 2 MB. */
 export const MAX_STORED_CHARS = 900_000;
 
 const SAVE_DELAY_MS = SECOND_MS;
 const SAVE_READINGS_EVERY_MS = 30 * SECOND_MS;
 const MAX_UNUSED_QUERIES = 200;
-const ESSENTIAL_PATHS = ['/me', '/sites', '/alerts'];
 
+// These grow with the fleet, so each has its own room and nothing can crowd it out.
+const FLEET_LISTS = new Map([
+  ['/sites', storedValue('sites.v1')],
+  ['/alerts', storedValue('alerts.v1')],
+]);
 const storedQueries = storedValue('queries.v1');
 const storedReadings = storedValue('readings.v1');
+
+const savedLists = new WeakSet();
 
 /** A JSON array of as many of the items as fit, the first ones first. */
 function packed(items) {
@@ -28,14 +34,22 @@ function packed(items) {
   return `[${parts}]`;
 }
 
-const isEssential = ({ queryKey }) => ESSENTIAL_PATHS.includes(queryKey[0]);
+function saveFleetLists() {
+  for (const [path, stored] of FLEET_LISTS) {
+    const list = queryClient.getQueryData([path]);
+    if (!list || savedLists.has(list)) continue;
+    savedLists.add(list);
+    stored.writeText(packed(list));
+  }
+}
 
-const byWorth = (a, b) =>
-  isEssential(b) - isEssential(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt;
+const isFleetList = ({ queryKey }) => queryKey.length === 1 && FLEET_LISTS.has(queryKey[0]);
+const isUser = ({ queryKey }) => queryKey[0] === '/me';
+const byWorth = (a, b) => isUser(b) - isUser(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt;
 
 function saveQueries() {
   const cache = queryClient.getQueryCache();
-  const queries = cache.getAll().sort(byWorth);
+  const queries = cache.findAll({ predicate: (query) => !isFleetList(query) }).sort(byWorth);
   const unused = queries.filter((query) => query.getObserversCount() === 0);
   unused.slice(MAX_UNUSED_QUERIES).forEach((query) => cache.remove(query));
   const entries = queries
@@ -44,15 +58,31 @@ function saveQueries() {
   storedQueries.writeText(packed(entries));
 }
 
-const saveReadings = () => storedReadings.writeText(packed(newestReadings()));
+/** Devices are most of a reading, and are of no use offline without that site's device list. */
+function saveReadings() {
+  const queries = queryClient.getQueryCache().getAll();
+  const cachedPaths = new Set(queries.map(({ queryKey }) => queryKey[0]));
+  const readings = newestReadings().map((reading) =>
+    cachedPaths.has(`/sites/${reading.siteId}/devices`) ? reading : { ...reading, devices: [] },
+  );
+  storedReadings.writeText(packed(readings));
+}
+
+async function restoreQueries() {
+  for (const { queryKey, data, at } of (await storedQueries.read()) ?? []) {
+    queryClient.setQueryData(queryKey, data, { updatedAt: at });
+  }
+  for (const [path, stored] of FLEET_LISTS) {
+    const list = await stored.read();
+    if (Array.isArray(list) && list.every((item) => item.id))
+      queryClient.setQueryData([path], list);
+  }
+}
 
 export async function restoreOfflineCache() {
-  const [queries, readings] = await Promise.all([storedQueries.read(), storedReadings.read()]);
   try {
-    for (const { queryKey, data, at } of queries ?? []) {
-      queryClient.setQueryData(queryKey, data, { updatedAt: at });
-    }
-    restoreReadings(readings ?? []);
+    await restoreQueries();
+    restoreReadings((await storedReadings.read()) ?? []);
   } catch {
     // A damaged cache must not keep the app from starting.
     queryClient.clear();
@@ -61,7 +91,9 @@ export async function restoreOfflineCache() {
 }
 
 export const wipeOfflineCache = () =>
-  Promise.all([storedQueries.remove(), storedReadings.remove()]);
+  Promise.all(
+    [...FLEET_LISTS.values(), storedQueries, storedReadings].map((stored) => stored.remove()),
+  );
 
 /** Saves soon after each fetch, and on leaving the front, where the app may be ended unawares. */
 export function startOfflineCache() {
@@ -70,6 +102,7 @@ export function startOfflineCache() {
   function saveAll() {
     clearTimeout(saveTimer);
     saveTimer = null;
+    saveFleetLists();
     saveQueries();
     saveReadings();
   }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setAppState } from '../testing/appState';
-import { aReading } from '../testing/fixtures';
+import { aDevice, anAlert, aReading, aSite } from '../testing/fixtures';
 import { settle } from '../testing/renderScreen';
 import { restartApp, startServices } from '../testing/startServices';
 import { MAX_STORED_CHARS } from './offlineCache';
@@ -36,6 +36,38 @@ test('stays within its bound, keeping the sites and the newest of the rest', asy
   expect(queryClient.getQueryData(['/report', { day: 1 }])).toBeUndefined();
 });
 
+test('keeps 2,000 sites with their readings, and 1,000 open alerts beside them', async () => {
+  const ids = Array.from({ length: 2000 }, (_, n) => String(n).padStart(36, '0'));
+  const devices = Array(8).fill({ id: ids[0], socPct: 54, tempC: 24.5, batteryKw: 1.2 });
+  const { goOffline } = await startServices({
+    'GET /sites': ids.map((id) => aSite({ id, latest: aReading({ siteId: id, devices }) })),
+    'GET /alerts': ({ params }) =>
+      params.before ? [] : ids.slice(1000).map((id) => anAlert({ id })),
+  });
+  await fetchAndSave(sitesQuery);
+  await goOffline();
+  await restartApp();
+  expect(queryClient.getQueryData(['/sites'])).toHaveLength(2000);
+  expect(queryClient.getQueryData(['/alerts'])).toHaveLength(1000);
+  expect(readingStore(ids.at(-1)).get().reading.socPct).toBe(54);
+});
+
+test('a reading keeps its devices if the site was opened, and else regains them online', async () => {
+  const devices = [{ id: 'device-1', socPct: 54 }];
+  const ids = ['opened', 'unopened'];
+  await startServices({
+    'GET /sites': ids.map((id) => aSite({ id, latest: aReading({ siteId: id, devices }) })),
+    'GET /sites/opened/devices': [aDevice()],
+  });
+  await fetchAndSave(sitesQuery);
+  await fetchAndSave(resourceQuery('/sites/opened/devices'));
+  await restartApp();
+  const devicesKept = () => ids.map((id) => readingStore(id).get().reading.devices);
+  expect(devicesKept()).toEqual([devices, []]);
+  await fetchAndSave(sitesQuery);
+  expect(devicesKept()).toEqual([devices, devices]);
+});
+
 test('signing out wipes it, even with a save pending', async () => {
   await startServices();
   await fetchAndSave(sitesQuery);
@@ -46,7 +78,8 @@ test('signing out wipes it, even with a save pending', async () => {
 
 test.each(['{broken', '{"not":"a list"}', '[null]'])('starts with %s in storage', async (text) => {
   await startServices();
-  await AsyncStorage.setItem('solar-monitor.queries.v1', text);
+  for (const name of ['queries', 'sites'])
+    await AsyncStorage.setItem(`solar-monitor.${name}.v1`, text);
   await restartApp();
   expect(session.get().state).toBe('signedIn');
 });

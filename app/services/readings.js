@@ -3,7 +3,7 @@ import { createStore } from '../helpers/store';
 import { connection, liveMessages } from './connection';
 import { noteServerStamp, serverNow } from './serverClock';
 
-// However fast readings arrive, screens hear of them at most this often.
+// A site's readings that come closer together than this, as in a replay, are shown in batches.
 const PUBLISH_EVERY_MS = 250;
 
 const NOTHING_YET = { reading: null, updatedAt: null, live: false };
@@ -52,23 +52,29 @@ function record(reading, receivedAtMs) {
   entry.reading = reading;
   entry.updatedAt = receivedAtMs;
   for (const { id } of reading.devices ?? []) entry.devices.set(id, reading);
-  unpublished.add(entry);
+  return entry;
 }
 
 /** Takes fetched or cached readings. They never replace a newer one from the socket. */
 export function restoreReadings(readings) {
   for (const reading of readings) {
     const receivedAtMs = Date.parse(reading.receivedAt);
-    if (receivedAtMs > siteEntry(reading.siteId).updatedAt) record(reading, receivedAtMs);
+    const { updatedAt, devices } = siteEntry(reading.siteId);
+    // The cache may have kept this same reading without its devices.
+    const isFuller =
+      receivedAtMs === updatedAt && devices.size === 0 && reading.devices?.length > 0;
+    if (receivedAtMs > updatedAt || isFuller) publish(record(reading, receivedAtMs));
   }
-  publishPending();
 }
 
 function onMessage(message) {
   if (message.type !== 'telemetry') return;
   const receivedAtMs = Date.parse(message.receivedAt);
   noteServerStamp(receivedAtMs);
-  record(message, receivedAtMs);
+  const entry = record(message, receivedAtMs);
+  // At its usual pace a reading is drawn in a task of its own. A fleet's, batched, would be a long one.
+  if (receivedAtMs - entry.store.get().updatedAt >= PUBLISH_EVERY_MS) return publish(entry);
+  unpublished.add(entry);
   publishTimer ??= setTimeout(publishPending, PUBLISH_EVERY_MS);
 }
 

@@ -8,6 +8,7 @@ import { startLiveUpdates } from './liveUpdates';
 import { forgetNotifications } from './notifier';
 import { restoreOfflineCache, startOfflineCache, wipeOfflineCache } from './offlineCache';
 import { pushChannel } from './pushChannel';
+import { openQuestion } from './questions';
 import { startReadings } from './readings';
 import { queryClient } from './resources';
 import { storedValue } from './storage';
@@ -49,6 +50,7 @@ export async function beginSession(credentials) {
 async function forgetSession() {
   stops.splice(0).forEach((stop) => stop());
   configureApi({});
+  openQuestion.get()?.answer(false);
   queryClient.clear();
   await Promise.all([storedSession.remove(), wipeOfflineCache(), forgetNotifications()]);
 }

@@ -60,13 +60,20 @@ async function openFirstSession() {
   if (grant) await finishSignIn(grant).catch((error) => (failure = error));
   // A link that no longer works takes nothing from someone who is already signed in.
   if (session.get().state === 'loading') await resumeSession();
-  if (failure && session.get().state === 'signedOut') showFailure(failure);
+  if (session.get().state !== 'signedOut') return;
+  signInBrowser.keepAddress?.();
+  if (failure) showFailure(failure);
 }
 
 /** Finishes a sign-in that the app was opened by, or else resumes the stored session. */
 export function startUp() {
   openFirstSession();
-  return signInBrowser.onLateGrant?.((grant) => {
-    if (session.get().state === 'signedOut') finishSignIn(grant).catch(showFailure);
-  });
+  const subscriptions = [
+    // Only a session that ended by itself has a notice. Whoever signs out has left for good.
+    session.subscribe(({ notice }) => notice && signInBrowser.keepAddress?.()),
+    signInBrowser.onLateGrant?.((grant) => {
+      if (session.get().state === 'signedOut') finishSignIn(grant).catch(showFailure);
+    }),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
 }

@@ -1,4 +1,15 @@
 const RETURN_PATH = '/app/signed-in';
+const SIGN_IN_PATH = '/app/sign-in';
+const KEPT_ADDRESS = 'solar-monitor.address';
+
+/** A browser that blocks storage throws at the very mention of it. */
+function inTabStorage(act) {
+  try {
+    return act(sessionStorage);
+  } catch {
+    return null;
+  }
+}
 
 const base64 = (bytes) => btoa(String.fromCharCode(...new Uint8Array(bytes)));
 
@@ -27,7 +38,16 @@ export const signInBrowser = {
   async takeLaunchGrant() {
     if (location.pathname !== RETURN_PATH) return null;
     const grant = new URLSearchParams(location.search).get('grant');
-    history.replaceState(null, '', '/app');
+    const address = inTabStorage((storage) => storage.getItem(KEPT_ADDRESS));
+    inTabStorage((storage) => storage.removeItem(KEPT_ADDRESS));
+    history.replaceState(null, '', address ?? '/app');
     return grant;
+  },
+
+  /** Notes the address on show, as the one to come back to after signing in. */
+  keepAddress() {
+    const { pathname, search } = location;
+    if (pathname === SIGN_IN_PATH) return;
+    inTabStorage((storage) => storage.setItem(KEPT_ADDRESS, pathname + search));
   },
 };

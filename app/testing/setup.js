@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
-import { openQuestion } from '../services/questions';
 import { queryClient } from '../services/resources';
 import { endSession } from '../services/session';
 import { installAppState } from './appState';
@@ -42,7 +41,6 @@ beforeEach(() => {
 
 afterEach(async () => {
   cleanup();
-  openQuestion.set(null);
   await endSession();
   await AsyncStorage.clear();
   jest.useRealTimers();
