@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { postReports } from '../testing/sockets.js';
+import { waitFor } from '../testing/waitFor.js';
 import {
   browserTest,
   openPage,
@@ -102,12 +103,16 @@ browserTest('Sites puts alarms first, dates what is old, and fits a small phone'
 browserTest('a long list draws few cards, scrolls to its end and can be searched', async (t) => {
   const server = await startAppServer(t);
   const owner = await server.signIn();
-  for (let n = 1; n <= 60; n++) await server.addSite(owner, { name: `Farm ${n}` });
+  const sites = [];
+  for (let n = 1; n <= 60; n++) sites.push(await server.addSite(owner, { name: `Farm ${n}` }));
   const page = await openSignedIn(t, server, owner);
   await page.getByText('60 sites').waitFor();
   assert.ok((await siteCard(page, /Farm/).count()) < 30);
   await screenshot(page, 'sites-many');
 
+  // These move to the top and grow, so that every other card moves too.
+  for (const site of sites.slice(30, 50)) await postReports(server, site, [report({ socPct: 9 })]);
+  await page.getByText('20 need attention').waitFor();
   await page.mouse.move(200, 500);
   for (let turns = 0; !(await siteCard(page, /Farm 60/).isVisible()); turns++) {
     assert.ok(turns < 500, 'The last site never appeared');
@@ -139,6 +144,32 @@ browserTest('screens have addresses that survive a reload, and Back works', asyn
 
   await page.goto('/app/sites/no-such-site');
   await page.getByText('This site is not available').waitFor();
+});
+
+browserTest('an address that is opened while signed out shows after signing in', async (t) => {
+  const server = await startAppServer(t);
+  const owner = await server.signIn(EMAIL);
+  const site = await server.addSite(owner);
+  const page = await openPage(t, server);
+  const printed = t.mock.method(console, 'log', () => {});
+  async function signInAt(address, tab) {
+    await page.goto(address);
+    await page.getByLabel('E-mail').fill(EMAIL);
+    await button(page, 'Sign in').click();
+    await page.getByLabel('6-digit code').waitFor();
+    const [code] = await waitFor(() => /\d{6}$/.exec(printed.mock.calls.at(-1)?.arguments[0]));
+    printed.mock.resetCalls();
+    await page.getByLabel('6-digit code').fill(code);
+    await button(page, 'Sign in').click();
+    await page.getByRole('tab', { name: tab, selected: true }).waitFor();
+    assert.equal(page.url(), server.url + address);
+  }
+  await signInAt(`/app/sites/${site.id}/alerts`, 'Alerts');
+
+  // This time the browser still holds a session, which turns out to have ended.
+  await page.goto('about:blank');
+  await owner.post('/auth/signout', { everywhere: true });
+  await signInAt(`/app/sites/${site.id}/reports`, 'Reports');
 });
 
 browserTest('typed text is not lost without a question', async (t) => {

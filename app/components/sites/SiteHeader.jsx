@@ -6,7 +6,7 @@ import { useOpenAlerts } from '../../hooks/useOpenAlerts';
 import { useSite } from '../../hooks/useSite';
 import { colors, radius, space } from '../../theme';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
-import { Header } from '../Header';
+import { IconButton } from '../IconButton';
 import { pageStyle } from '../Screen';
 import { Text } from '../Text';
 import { SiteStatusChip } from './SiteStatusChip';
@@ -24,25 +24,48 @@ function Freshness({ siteId }) {
   );
 }
 
-/** What stays above a site's tabs: its name, how fresh its readings are, and its status. */
+/**
+ * What stays above a site's tabs. The name has a line to itself and keeps to it, so that a long
+ * one takes no room from the tab.
+ */
 export function SiteHeader({ siteId, onBack }) {
   const site = useSite(siteId);
   const inAlarm = useOpenAlerts(siteId).length > 0 || site?.status === 'alarm';
   return (
     <View style={pageStyle(true)}>
-      <Header
-        title={site?.name}
-        subtitle={<Freshness siteId={siteId} />}
-        onBack={onBack}
-        actions={<SiteStatusChip siteId={siteId} inAlarm={inAlarm} />}
-      />
+      <View style={styles.header}>
+        <IconButton icon="chevron-left" size={28} label="Back" onPress={onBack} />
+        <View style={styles.words}>
+          <Text
+            variant="title"
+            role="heading"
+            aria-level={1}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {site?.name}
+          </Text>
+          <View style={styles.facts}>
+            <SiteStatusChip siteId={siteId} inAlarm={inAlarm} />
+            <Freshness siteId={siteId} />
+          </View>
+        </View>
+      </View>
       <ConnectionBanner siteId={siteId} style={styles.banner} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  freshness: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -space.md,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1, gap: 2 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  freshness: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 8, height: 8, borderRadius: radius.pill, backgroundColor: colors.dim },
   liveDot: { backgroundColor: colors.good },
   age: { flexShrink: 1, fontVariant: ['tabular-nums'] },
