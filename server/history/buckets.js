@@ -34,6 +34,17 @@ export class Buckets {
     }
   }
 
+  /** Counts readings that all lie within one bucket, if there is such a bucket. */
+  merge(bucket, heldMs, sum, min, max) {
+    if (bucket < 0 || bucket >= this.count) return;
+    const { cells } = this;
+    const at = bucket * WIDTH;
+    cells[at + HELD] += heldMs;
+    cells[at + SUM] += sum;
+    cells[at + MIN] = Math.min(cells[at + MIN], min);
+    cells[at + MAX] = Math.max(cells[at + MAX], max);
+  }
+
   heldMs(bucket) {
     return this.cells[bucket * WIDTH + HELD];
   }

@@ -9,17 +9,29 @@ import { seriesJson } from './seriesJson.js';
 
 export const CURVE_FIELDS = ['min', 'mean', 'max'];
 
+/** Readings of one bucket are summed here first, as adding each to it took most of the time. */
 function addColumn(buckets, values, { block: { times }, first, end }, afterLast) {
-  const untilOf = (row) => heldUntil(times[row], row + 1 < end ? times[row + 1] : afterLast);
+  const { from, bucketMs } = buckets;
   for (let row = first; row < end; row++) {
-    const ts = times[row];
-    const value = values[row];
-    if (value === UNKNOWN) continue;
-    // Charge and temperature change slowly, and a run of one value can be added in one go.
-    while (row + 1 < end && values[row + 1] === value && untilOf(row) > times[row]) row++;
-    buckets.add(ts, untilOf(row), value);
-    // The last of a run that a gap follows may be the first reading of a bucket.
-    if (untilOf(row) === times[row]) buckets.add(times[row], times[row], value);
+    const bucket = Math.floor((times[row] - from) / bucketMs);
+    const bucketEnd = from + (bucket + 1) * bucketMs;
+    let heldMs = 0;
+    let sum = 0;
+    let min = Infinity;
+    let max = -Infinity;
+    for (; row + 1 < end && times[row + 1] < bucketEnd; row++) {
+      const value = values[row];
+      if (value === UNKNOWN) continue;
+      const ms = heldUntil(times[row], times[row + 1]) - times[row];
+      heldMs += ms;
+      sum += ms * value;
+      if (value < min) min = value;
+      if (value > max) max = value;
+    }
+    buckets.merge(bucket, heldMs, sum, min, max);
+    // The bucket's last reading may hold into the next ones.
+    const until = heldUntil(times[row], row + 1 < end ? times[row + 1] : afterLast);
+    if (values[row] !== UNKNOWN) buckets.add(times[row], until, values[row]);
   }
 }
 

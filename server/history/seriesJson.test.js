@@ -8,7 +8,18 @@ test('a series is written exactly as JSON.stringify would write it', async () =>
   const value = fc.oneof(
     fc.double({ min: -1e14, max: 1e14 }),
     fc.integer({ min: -2000, max: 2000 }).map((tens) => tens * 10),
-    fc.constantFrom(NaN, Infinity, -Infinity, -0, -0.4, 999.5, 1e4),
+    fc.constantFrom(
+      NaN,
+      Infinity,
+      -Infinity,
+      -0,
+      -0.4,
+      999.5,
+      1e4,
+      2 ** 31 - 1,
+      2 ** 31,
+      -(2 ** 31),
+    ),
   );
   const rows = fc.array(fc.tuple(fc.integer({ min: -1e9, max: Date.UTC(3000, 0) }), value, value));
   const property = fc.asyncProperty(fc.string({ unit: 'grapheme' }), rows, async (title, table) => {

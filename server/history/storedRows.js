@@ -94,3 +94,24 @@ export async function* pagesOfBlocks(db, range, keys) {
     }
   }
 }
+
+/**
+ * A site's day totals as `{ startAt, summary }`, in no order. They travel as one text, because
+ * making a row for each took the driver a third of a year's chart. A summary is base64, so only
+ * damage could put a comma in it.
+ */
+export async function loadSummaries(db, { siteNo, from, to }) {
+  const { joined } = await db
+    .selectFrom('rollups')
+    .select(sql`string_agg("startAt" || ',' || replace(summary, ',', ''), ',')`.as('joined'))
+    .where('siteNo', '=', siteNo)
+    .where('startAt', '>=', from)
+    .where('startAt', '<', to)
+    .executeTakeFirst();
+  const parts = joined?.split(',') ?? [];
+  const rows = [];
+  for (let at = 0; at < parts.length; at += 2) {
+    rows.push({ startAt: Number(parts[at]), summary: parts[at + 1] });
+  }
+  return rows;
+}

@@ -18,9 +18,9 @@ import {
 } from './rollups.js';
 import { BUCKET_REACH_MS } from './rollUp.js';
 import { applyRecords, loadNeighbours } from './sealing.js';
-import { loadRanges, pagesOf } from './storedRows.js';
+import { loadRanges, loadSummaries, pagesOf } from './storedRows.js';
 
-const SUMMARIES_PER_TURN = 400;
+const SUMMARIES_PER_TURN_MS = 400 * DAY_MS;
 const ROLLUPS_PER_TURN = 16;
 
 /** Totals for each span between ascending `edges`. What lies outside them is dropped. */
@@ -118,7 +118,10 @@ export async function readTotals(source, edges, { wholeDays }) {
   }
 
   const misfits = [];
-  for await (const { rows } of pagesOf(db, 'rollups', 'summary', range, SUMMARIES_PER_TURN)) {
+  for (let { from } = range; from < range.to; from += SUMMARIES_PER_TURN_MS) {
+    if (from > range.from) await nextTurn();
+    const to = Math.min(range.to, from + SUMMARIES_PER_TURN_MS);
+    const rows = await loadSummaries(db, { ...range, from, to });
     for (const row of onlySealed(rows)) if (!addSummary(spanTotals, row)) misfits.push(row.startAt);
   }
   await visitDays(db, site.no, misfits, addStored);
