@@ -1,7 +1,7 @@
 import { SECOND_MS } from '../../domain/timing.js';
 import { toHttpError } from '../http/errors.js';
 import { isoTime } from '../http/isoTime.js';
-import { pendingPushes } from './pushes.js';
+import { pendingPushes, pendingPushesOf } from './pushes.js';
 
 const outcomeOf = ({ ok, error }) =>
   ok
@@ -44,11 +44,9 @@ export function startCourier({ db, bus, clock, ingest, jobs, log }, lifecycle) {
   async function deliver(siteId) {
     const lastTurn = lastTurnSent.get(siteId);
     if (lastTurn === undefined) return;
-    const waiting = await pendingPushes(db)
-      .where('siteId', '=', siteId)
-      .where('turn', '>', lastTurn ?? 0)
-      .orderBy('turn')
-      .execute();
+    const waiting = (await pendingPushesOf(db, siteId)).filter(
+      ({ turn }) => turn > (lastTurn ?? 0),
+    );
     for (const push of lastTurn === null ? waiting.filter(isWorthRepeating) : waiting) {
       if (clock.now() < push.expiresAt) gateways.send(siteId, commandFor(push));
     }

@@ -1,6 +1,12 @@
 import { publishAlerts } from '../alerts/alerts.js';
 import { endPush, endReplacedPlans, insertPush, pushView } from './pushes.js';
-import { beginStop, closeFailedStop, endStop, followRunning } from './stops.js';
+import {
+  beginStop,
+  closeFailedStop,
+  closeStopsOfRetired,
+  endStop,
+  followRunning,
+} from './stops.js';
 
 /** Every change to a push or a stop: one transaction, then the news of it. */
 export function createLifecycle(context) {
@@ -49,6 +55,12 @@ export function createLifecycle(context) {
       change(siteId, async (trx) => ({
         alertEvents: await followRunning(trx, { siteId, deviceId }, running, clock.now()),
       })),
+
+    retireDevice: (siteId, deviceId) =>
+      change(siteId, async (trx) => {
+        const events = await closeStopsOfRetired(trx, { siteId, deviceId }, clock.now());
+        return { alertEvents: events.length > 0 && events };
+      }),
 
     acknowledgeStop: (alert) =>
       change(alert.siteId, async (trx) => ({

@@ -54,6 +54,12 @@ export const newestPush = (db, filter) =>
 export const pendingPushes = (db) =>
   db.selectFrom('pushes').selectAll().where('resolvedAt', 'is', null);
 
+/** In turn. They are few, and sorting them in SQL would make SQLite walk the site's whole line. */
+export async function pendingPushesOf(db, siteId) {
+  const pushes = await pendingPushes(db).where('siteId', '=', siteId).execute();
+  return pushes.sort((a, b) => a.turn - b.turn);
+}
+
 /**
  * Ends a push and returns it, or returns undefined if it had already ended. Only a success
  * overrules an earlier ending, because the site then does run the command.
@@ -70,13 +76,11 @@ export function endPush(db, { siteId, id }, { state, error = null }, now) {
 }
 
 /** Ends the unanswered plans that an applied one has made pointless, and returns them. */
-export function endReplacedPlans(db, { siteId, kind, turn }, now) {
-  return db
-    .updateTable('pushes')
-    .set({ state: 'failed', error: 'A newer save replaced this one', resolvedAt: now })
-    .where((eb) => eb.and({ siteId, kind }))
-    .where('resolvedAt', 'is', null)
-    .where('turn', '<', turn)
-    .returningAll()
-    .execute();
+export async function endReplacedPlans(db, { siteId, kind, turn }, now) {
+  const outcome = { state: 'failed', error: 'A newer save replaced this one' };
+  const ended = [];
+  for (const push of await pendingPushesOf(db, siteId)) {
+    if (push.kind === kind && push.turn < turn) ended.push(await endPush(db, push, outcome, now));
+  }
+  return ended.filter(Boolean);
 }

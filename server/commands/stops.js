@@ -45,8 +45,8 @@ const stopAlerts = (trx, { siteId, deviceId }) =>
     .where('cause', 'like', `${CAUSE_PREFIX}%`)
     .returning('id');
 
-const clearing = (alerts, now) =>
-  alerts.set({ clearedAt: now, clearReason: 'recovered' }).where('clearedAt', 'is', null);
+const clearing = (alerts, now, clearReason = 'recovered') =>
+  alerts.set({ clearedAt: now, clearReason }).where('clearedAt', 'is', null);
 
 const eventsFor = async (event, alerts) =>
   (await alerts.execute()).map(({ id }) => ({ event, id }));
@@ -103,6 +103,9 @@ export async function followRunning(trx, device, running, now) {
   }
   return eventsFor('cleared', alerts);
 }
+
+export const closeStopsOfRetired = (trx, device, now) =>
+  eventsFor('cleared', clearing(stopAlerts(trx, device), now, 'device_retired'));
 
 export const isStopAlert = (alert) => alert.cause.startsWith(CAUSE_PREFIX);
 

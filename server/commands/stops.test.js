@@ -157,3 +157,16 @@ test('a viewer gets 403, and an offline device cannot be stopped', async (t) => 
   assert.deepEqual([status, body.error.message], [422, 'Device not connected']);
   assert.deepEqual(await rig.alerts(), []);
 });
+
+test('retiring a stopped device clears its stop, since it will never run again', async (t) => {
+  const rig = await startWithInverter(t);
+  answer(rig.gateway, await rig.stop());
+  await rig.stopStateReaches('stopped');
+  await rig.server.skip(15_001);
+  await rig.owner.delete(rig.route.replace('/estop', ''));
+
+  const [{ state, clearReason }] = await rig.alerts();
+  assert.deepEqual([state, clearReason], ['cleared', 'device_retired']);
+  await rig.gateway.report({ points: [{ serial: 'B1', socPct: 50 }] });
+  assert.equal((await rig.owner.get(`/sites/${rig.site.id}`)).status, 'online');
+});

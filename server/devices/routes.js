@@ -1,3 +1,4 @@
+import { createLifecycle } from '../commands/lifecycle.js';
 import { describeRoutes } from '../http/describeRoutes.js';
 import { HttpError } from '../http/errors.js';
 import { isoTime } from '../http/isoTime.js';
@@ -7,7 +8,10 @@ import { DEVICE } from './shapes.js';
 
 const route = describeRoutes('Devices');
 
-export async function deviceRoutes(app, { db, ingest }) {
+export async function deviceRoutes(app, context) {
+  const { db, ingest } = context;
+  const stops = createLifecycle(context);
+
   function deviceView({ slot, retiredAt, ...device }) {
     const { online, lastSeen, latest } = presenceOf(ingest, device);
     return { ...device, online, lastSeen: isoTime(lastSeen), latest };
@@ -29,6 +33,7 @@ export async function deviceRoutes(app, { db, ingest }) {
       if (!(await ingest.retireDevice(site.id, row.id))) {
         throw new HttpError(422, `${row.name} is online. Only an offline device can be retired.`);
       }
+      await stops.retireDevice(site.id, row.id);
       return reply.status(204).send();
     },
   );
