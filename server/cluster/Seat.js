@@ -17,33 +17,40 @@ export class Seat {
     return this.db.transaction().execute(work);
   }
 
-  /** Claims a site that has no owner. `serverNo` is its owner, or undefined if it is deleted. */
-  claimSite(siteId) {
+  /**
+   * Claims those of the sites that have no owner. Gives their ids as `claimed`, and in `owners` the
+   * server of each site that still exists.
+   */
+  claimSites(siteIds) {
     const { serverNo } = this;
     return this.transaction(async (trx) => {
-      const newCheckpoint = trx
+      // In one order, so that two servers that want the same sites cannot deadlock.
+      const newCheckpoints = trx
         .selectFrom('sites')
         .select((eb) => ['id', eb.lit(serverNo).as('no'), eb.lit(0).as('a'), eb.lit(0).as('b')])
-        .where('id', '=', siteId);
+        .where('id', 'in', siteIds)
+        .orderBy('id');
       const claimed = await trx
         .insertInto('checkpoints')
         .columns(['siteId', 'serverNo', 'sealedSeq', 'stateSeq'])
-        .expression(newCheckpoint)
+        .expression(newCheckpoints)
         .onConflict((conflict) =>
           conflict
             .column('siteId')
             .doUpdateSet({ serverNo })
             .where('checkpoints.serverNo', 'is', null),
         )
-        .returning('serverNo')
-        .executeTakeFirst();
-      if (claimed) return { claimed: true, serverNo };
+        .returning('siteId')
+        .execute();
       const owned = await trx
         .selectFrom('checkpoints')
-        .select('serverNo')
-        .where('siteId', '=', siteId)
-        .executeTakeFirst();
-      return { claimed: false, serverNo: owned?.serverNo };
+        .select(['siteId', 'serverNo'])
+        .where('siteId', 'in', siteIds)
+        .execute();
+      return {
+        claimed: claimed.map(({ siteId }) => siteId),
+        owners: new Map(owned.map((row) => [row.siteId, row.serverNo])),
+      };
     });
   }
 

@@ -1,11 +1,9 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { SqliteAdapter, SqliteDialect } from 'kysely';
+import { LOCK_WAIT_MS, SqliteQueueDriver } from './SqliteQueueDriver.js';
 
-const LOCK_WAIT_MS = 2000;
-const LOCK_RETRY_MS = 5;
 const MAX_CACHED_STATEMENTS = 500;
 
 export const sqliteFile = (dataDir) => path.join(dataDir, 'solar-monitor.db');
@@ -34,44 +32,6 @@ function connect(dataDir) {
   };
 }
 
-class WriteFirstDriver extends SqliteDriver {
-  constructor(database) {
-    super({ database });
-    this.database = database;
-  }
-
-  async acquireConnection() {
-    const connection = await super.acquireConnection();
-    return { executeQuery: (query) => this.#executeWhenUnlocked(connection, query) };
-  }
-
-  /** Waits a while for another program's write lock, and lets reads use the connection meanwhile. */
-  async #executeWhenUnlocked(connection, query) {
-    const deadline = performance.now() + LOCK_WAIT_MS;
-    for (;;) {
-      try {
-        return await connection.executeQuery(query);
-      } catch (error) {
-        const mayRetry = /^SQLITE_BUSY/.test(error.code) && !this.database.inTransaction;
-        if (!mayRetry || performance.now() > deadline) throw error;
-      }
-      await super.releaseConnection();
-      await sleep(LOCK_RETRY_MS);
-      await super.acquireConnection();
-    }
-  }
-
-  // A deferred transaction that reads first fails at once if an admin command writes meanwhile.
-  async beginTransaction(connection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-
-  // SQLite rolls back by itself on a full disk, and a second rollback would hide that cause.
-  async rollbackTransaction(connection) {
-    if (this.database.inTransaction) await super.rollbackTransaction(connection);
-  }
-}
-
 // Makes Kysely migrate in one transaction, so that a power cut leaves no half-made schema.
 class AtomicMigrationsAdapter extends SqliteAdapter {
   get supportsTransactionalDdl() {
@@ -82,7 +42,7 @@ class AtomicMigrationsAdapter extends SqliteAdapter {
 export function sqliteDialect(dataDir) {
   const database = connect(dataDir);
   const dialect = new SqliteDialect({ database });
-  dialect.createDriver = () => new WriteFirstDriver(database);
+  dialect.createDriver = () => new SqliteQueueDriver(database);
   dialect.createAdapter = () => new AtomicMigrationsAdapter();
   return dialect;
 }

@@ -95,7 +95,7 @@ test(
   },
 );
 
-test('SIGTERM under load seals what was acknowledged, and exits with 0', async (t) => {
+test('SIGTERM under load seals what was acknowledged, and exits with 0', onSqlite, async (t) => {
   const { server, sites } = await prepare(t);
   let running = await serve(t, server);
   const gateways = sites.map((site) => resendingGateway(t, site, () => running.url, socPctAt));

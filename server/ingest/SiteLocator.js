@@ -1,13 +1,19 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { HttpError } from '../http/errors.js';
 
 const RETRY_MS = 100;
 const GIVE_UP_MS = 10_000;
+const NO_ANSWER = 'The server that holds this site does not answer. Try again shortly.';
+
+// New sites are claimed in groups, one group at a time, so that many of them hold up no commit.
+const CLAIMS_AT_ONCE = 100;
 
 /** Finds the one server that judges a site, and brings either the work to it or the site here. */
 export class SiteLocator {
   /** Sites that are arriving or leaving, each with the promise of that move. */
   #moves = new Map();
+  #gathering = null;
+  #lastClaim = Promise.resolve();
 
   constructor(engine, seat) {
     this.engine = engine;
@@ -22,30 +28,42 @@ export class SiteLocator {
 
   /** Claims and loads a site that no server has. Gives its owner, or undefined if it is deleted. */
   async #claim(siteId) {
-    const { claimed, serverNo } = await this.seat.claimSite(siteId);
-    if (!claimed) return serverNo;
-    await this.engine.load([siteId], { orphaned: false }).catch((error) => {
+    if (!this.#gathering || this.#gathering.siteIds.length >= CLAIMS_AT_ONCE) {
+      const group = { siteIds: [] };
+      group.owners = this.#lastClaim.then(() => this.#claimGroup(group));
+      this.#lastClaim = group.owners.catch(() => {});
+      this.#gathering = group;
+    }
+    this.#gathering.siteIds.push(siteId);
+    return (await this.#gathering.owners).get(siteId);
+  }
+
+  async #claimGroup(group) {
+    await nextTurn();
+    if (this.#gathering === group) this.#gathering = null;
+    const { claimed, owners } = await this.seat.claimSites(group.siteIds);
+    await this.engine.load(claimed, { orphaned: false }).catch((error) => {
       this.engine.commits.onFailure(error);
       throw error;
     });
-    return serverNo;
+    return owners;
   }
 
   /** Repeats until the site is here, is gone, or `atOwner(serverNo)` has given an outcome. */
   async #locate(siteId, here, atOwner) {
     const deadline = performance.now() + GIVE_UP_MS;
-    while (performance.now() < deadline) {
+    for (;;) {
       while (this.#moves.has(siteId)) await this.#moves.get(siteId);
       if (this.engine.sites.has(siteId)) return here(this.engine.sites.get(siteId));
 
       const owner = await this.#move(siteId, () => this.#claim(siteId));
       if (owner === undefined) return undefined;
       if (this.engine.sites.has(siteId)) continue;
+      if (performance.now() > deadline) throw new HttpError(503, NO_ANSWER);
       const outcome = owner === this.seat.serverNo ? null : await atOwner(owner);
       if (outcome?.final) return outcome.value;
       if (!outcome) await sleep(RETRY_MS);
     }
-    throw new HttpError(503, 'The server that holds this site does not answer. Try again shortly.');
   }
 
   /** Gives the site once this server judges it, or undefined if it is deleted. */
