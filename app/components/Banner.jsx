@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     rowGap: space.xs,
   },
-  message: { flexGrow: 1, flexShrink: 1 },
+  message: { flexGrow: 1, flexBasis: '55%' },
   // The button's target reaches into the padding, so that the detail keeps the full width below.
   action: {
     marginVertical: -10,

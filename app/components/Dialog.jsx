@@ -52,9 +52,13 @@ function Sheet({
  */
 export function Dialog({ visible, unsaved, onCancel, ...content }) {
   const [leaving, setLeaving] = useState(false);
+  function discard() {
+    setLeaving(false);
+    onCancel();
+  }
   // The second question takes the first one's place, because iOS shows one modal at a time.
   const shown = leaving
-    ? { ...DISCARD_QUESTION, danger: true, onConfirm: onCancel, onCancel: () => setLeaving(false) }
+    ? { ...DISCARD_QUESTION, danger: true, onConfirm: discard, onCancel: () => setLeaving(false) }
     : { ...content, onCancel: unsaved && !content.busy ? () => setLeaving(true) : onCancel };
   return (
     <Modal

@@ -27,8 +27,14 @@ const KEY_QUESTION = {
   cancelLabel: 'Stay',
 };
 
+// moment's own guess takes a device on UTC to be in Abidjan.
+function deviceTimezone() {
+  const { timeZone = '' } = Intl.DateTimeFormat().resolvedOptions();
+  return moment.tz.zone(timeZone) ? timeZone : moment.tz.guess();
+}
+
 const createSite = async (details) =>
-  (await api.post('/sites', { ...details, timezone: moment.tz.guess() })).data;
+  (await api.post('/sites', { ...details, timezone: deviceTimezone() })).data;
 
 function SiteForm({ onCreated }) {
   const offline = useOffline();

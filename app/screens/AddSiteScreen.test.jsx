@@ -39,6 +39,15 @@ test('saves with the time zone, shows the key, and says when the gateway connect
   expect(navigation.getCurrentRoute().name).toBe('Sites');
 });
 
+test('a device on UTC gives the site UTC', async () => {
+  const { server } = await fillIn();
+  jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockReturnValueOnce({ resolvedOptions: () => ({ timeZone: 'UTC' }) });
+  await press('Save');
+  expect(server.callsTo('POST /sites')[0].body.timezone).toBe('UTC');
+});
+
 test('asks before Back loses a key that was never copied', async () => {
   await fillIn();
   await press('Save');

@@ -15,12 +15,15 @@ import { useSites } from '../hooks/useSite';
 import { forgetDeletedDocuments, shareDocument } from '../services/files';
 import { pickDocument } from '../services/pickers';
 
-// A longer list would bury the account's own documents. Each site's screen still leads to its own.
+// A longer list would bury the account's own documents.
 const MAX_SITE_LINKS = 20;
 
 function SiteLinks({ navigation }) {
   const sites = useSites().data ?? [];
-  if (sites.length === 0 || sites.length > MAX_SITE_LINKS) return null;
+  if (sites.length === 0) return null;
+  if (sites.length > MAX_SITE_LINKS) {
+    return <Banner message="Open a site to see its documents." />;
+  }
   return (
     <Section title="Site documents">
       {sites.map(({ id, name }) => (

@@ -24,6 +24,22 @@ const PERIODS = [
 
 const TITLES = { day: 'Daily report', month: 'Monthly report', year: 'Yearly report' };
 
+function NoReport({ period, isImminent }) {
+  return isImminent ? (
+    <EmptyState
+      icon="timer-sand"
+      title="Adding up the first readings"
+      message="The totals appear here in a moment."
+    />
+  ) : (
+    <EmptyState
+      icon="file-chart-outline"
+      title={`No readings for this ${period}`}
+      message={`Choose another ${period}, or check that the site’s gateway is connected.`}
+    />
+  );
+}
+
 export function ReportsScreen({ route }) {
   const site = useSite(route.params.siteId);
   const today = useSiteToday(site);
@@ -42,15 +58,7 @@ export function ReportsScreen({ route }) {
   }
 
   function show(report) {
-    if (!report?.coveragePct) {
-      return (
-        <EmptyState
-          icon="file-chart-outline"
-          title={`No readings for this ${period}`}
-          message={`Choose another ${period}, or check that the site’s gateway is connected.`}
-        />
-      );
-    }
+    if (!report) return <NoReport period={period} isImminent={resource.isImminent} />;
     const asOf = report.inProgress && whenText(resource.fetchedAt, site.timezone, resource.now);
     const energy = <EnergyCard report={report} asOf={asOf} />;
     const savings = <SavingsCard report={report} />;

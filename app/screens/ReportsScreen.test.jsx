@@ -73,9 +73,17 @@ test('steps back by whole periods, and never into the future', async () => {
 });
 
 test('a period without readings has nothing to share', async () => {
-  await open({ coveragePct: 0 });
+  await open({ coveragePct: 0, pvKwh: 0, loadKwh: 0 });
+  expect(screen.getByText('Adding up the first readings')).toBeTruthy();
+  await press('Previous day');
+  await settle();
   expect(screen.getByText('No readings for this day')).toBeTruthy();
   expect(screen.queryByText('Share')).toBeNull();
+});
+
+test('a new site’s first minutes show, though they round to 0% of the period', async () => {
+  await open({ coveragePct: 0, pvKwh: 0.06 });
+  expect(screen.getByText('Readings cover less than 1% of this day')).toBeTruthy();
 });
 
 test('Share opens the share sheet with a PNG that names the site and the period', async () => {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { typography } from '../../theme';
 import { Text } from '../Text';
+import { spacedOut } from './geometry';
 import { timeTicks } from './timeTicks';
 
 /** Axis labels grow with the user's text size only this far, or they would crowd out the plot. */
@@ -14,9 +15,10 @@ const LABEL_GAP = 6;
 const halfLine = (labelScale) => (typography.tiny.lineHeight * labelScale) / 2;
 
 // Labels are Text and not SVG text, which would lose the app's typeface in a shared image.
-const Label = ({ style, children }) => (
+const Label = ({ color, style, children }) => (
   <Text
     variant="tiny"
+    color={color}
     numberOfLines={1}
     maxFontSizeMultiplier={MAX_LABEL_SCALE}
     style={[styles.label, style]}
@@ -25,11 +27,17 @@ const Label = ({ style, children }) => (
   </Text>
 );
 
-export function ValueAxis({ x, y, ticks, quantity, labelScale }) {
+/** Thresholds are named on the axis in their own colour. A tick in the way of one is left out. */
+export function ValueAxis({ x, y, ticks, thresholds, quantity, labelScale }) {
   const width = x.range()[0] - LABEL_GAP;
-  return ticks.map((tick) => (
-    <Label key={tick} style={[styles.value, { width, top: y(tick) - halfLine(labelScale) }]}>
-      {quantity.tick(tick)}
+  const wanted = [...thresholds, ...ticks.map((value) => ({ value }))];
+  return spacedOut(wanted, y, 2 * halfLine(labelScale)).map(({ value, color }) => (
+    <Label
+      key={value}
+      color={color}
+      style={[styles.value, { width, top: y(value) - halfLine(labelScale) }]}
+    >
+      {quantity.tick(value)}
     </Label>
   ));
 }

@@ -74,7 +74,8 @@ export function TimeChart({
     return { ...scale, summary: chartSummary(content) };
   }, [title, series, buckets, quantity, thresholds, marks, bottom]);
 
-  const longestTick = Math.max(...ticks.map((tick) => quantity.tick(tick).length));
+  const labelled = [...ticks, ...thresholds.map(({ value }) => value)];
+  const longestTick = Math.max(...labelled.map((value) => quantity.tick(value).length));
   const left = Math.max(3, longestTick) * DIGIT_WIDTH * labelScale + space.md;
   const x = useMemo(
     () => timeScale({ from, to, left, right: width - EDGE }),
@@ -109,7 +110,7 @@ export function TimeChart({
               <Plot {...{ x, y, ticks, series, buckets, thresholds, spans, marks }} />
               {touched ? <Cursor bucket={touched} series={series} x={x} y={y} /> : null}
             </Svg>
-            <ValueAxis {...{ x, y, ticks, quantity, labelScale }} />
+            <ValueAxis {...{ x, y, ticks, thresholds, quantity, labelScale }} />
             <TimeAxis x={x} top={bottom} timezone={timezone} labelScale={labelScale} />
           </View>
         )}

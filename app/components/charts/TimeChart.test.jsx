@@ -2,12 +2,13 @@ import { HOUR_MS } from '@solar-monitor/domain/timing.js';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { curveOf, layOutCharts } from '../../testing/charts';
+import { colors } from '../../theme';
 import { readingSeries, WATCHED } from './series';
 import { TimeChart } from './TimeChart';
 
 const FROM = Date.parse('2026-07-14T00:00:00Z');
 
-function drawHours(values, change = (points) => points) {
+function drawHours(values, { change = (points) => points, thresholds } = {}) {
   const to = FROM + values.length * HOUR_MS;
   const params = { from: new Date(FROM).toISOString(), to: new Date(to).toISOString() };
   render(
@@ -17,6 +18,7 @@ function drawHours(values, change = (points) => points) {
       to={to}
       timezone="Australia/Adelaide"
       points={change(curveOf(values)({ params }).points)}
+      thresholds={thresholds}
       series={readingSeries('socPct')}
       quantity={WATCHED.socPct.quantity}
     />,
@@ -48,9 +50,18 @@ test('a reading between two gaps is still seen', () => {
 });
 
 test('a short dip shows in its bucket’s range, at the site’s time', () => {
-  drawHours([60, 58, 60], ([first, dip, last]) => [first, { ...dip, min: 12, max: 60 }, last]);
+  drawHours([60, 58, 60], {
+    change: ([first, dip, last]) => [first, { ...dip, min: 12, max: 60 }, last],
+  });
   expect(screen.getByText('12% to 60%')).toBeTruthy();
   touchAt(185);
   expect(screen.getByText('58% (12% to 60%)')).toBeTruthy();
   expect(screen.getByText('14 Jul, 10:30')).toBeTruthy();
+});
+
+test('a threshold is named on the axis, in place of a tick that it would cover', () => {
+  drawHours([10, 80], { thresholds: [{ value: 22, color: colors.critical }] });
+  expect(screen.getByText('22%')).toHaveStyle({ color: colors.critical });
+  expect(screen.queryByText('20%')).toBeNull();
+  expect(screen.getByText('40%')).toBeTruthy();
 });

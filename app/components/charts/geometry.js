@@ -45,6 +45,15 @@ export function valueScale({ values, minSpan, top, bottom }) {
   return { y, ticks: y.ticks(count) };
 }
 
+/** Those of `labels`, each with a `value`, that lie at least `gap` from every earlier one kept. */
+export function spacedOut(labels, y, gap) {
+  const kept = [];
+  for (const label of labels) {
+    if (kept.every(({ value }) => Math.abs(y(value) - y(label.value)) >= gap)) kept.push(label);
+  }
+  return kept;
+}
+
 export const timeScale = ({ from, to, left, right }) =>
   scaleLinear([from, to], [left, right]).clamp(true);
 

@@ -10,22 +10,24 @@ import { Text } from '../Text';
 /** The site's energy since its own midnight. Totals that have stopped growing are dimmed and dated. */
 export function TodayCard({ siteId }) {
   const site = useSite(siteId);
-  const { data, error, now, fetchedAt, outdated } = useReport(site, 'day', useSiteToday(site));
+  const { data, error, now, fetchedAt, outdated, isImminent } = useReport(
+    site,
+    'day',
+    useSiteToday(site),
+  );
   const { live, updatedAt } = useFreshness(siteId);
   const isOld = outdated || !live;
-  // Totals over no measured time are unknown, not zero.
-  const measured = data?.coveragePct ? data : null;
 
   function note() {
     if (data === undefined) return error ? 'Could not load' : 'Loading…';
-    if (!measured) return 'No readings yet';
+    if (!data) return isImminent ? 'Adding up…' : 'No readings yet';
     const countedUntil = Math.min(fetchedAt, updatedAt ?? fetchedAt);
     return isOld ? `As of ${whenText(countedUntil, site.timezone, now)}` : '';
   }
 
   return (
     <Card title="Today" aside={<Text variant="caption">{note()}</Text>}>
-      <EnergyFigures report={measured} dimmed={isOld} />
+      <EnergyFigures report={data} dimmed={isOld} />
     </Card>
   );
 }

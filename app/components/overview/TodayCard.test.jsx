@@ -8,16 +8,19 @@ import { TodayCard } from './TodayCard';
 const REPORTS = 'GET /sites/site-1/reports';
 const report = (pvKwh) => [{ pvKwh, loadKwh: null, genKwh: null, coveragePct: 100 }];
 
-/** By default, Adelaide's clocks show 23:59:50 on 13 July. */
-function renderBeforeMidnight(now = '2026-07-13T14:29:50Z') {
+// In Adelaide these are 12:00 and 23:59:50 on 13 July.
+const NOON = '2026-07-13T02:30:00Z';
+const BEFORE_MIDNIGHT = '2026-07-13T14:29:50Z';
+
+function renderAt(now, routes) {
   jest.useFakeTimers({ now: new Date(now) });
-  const routes = {
-    'GET /sites': [aSite({ timezone: 'Australia/Adelaide' })],
-    [REPORTS]: report(14.2),
-  };
   return renderScreen(() => <TodayCard siteId="site-1" />, {
     params: { siteId: 'site-1' },
-    routes,
+    routes: {
+      'GET /sites': [aSite({ timezone: 'Australia/Adelaide' })],
+      [REPORTS]: report(14.2),
+      ...routes,
+    },
   });
 }
 
@@ -30,24 +33,31 @@ async function wait({ emit }, seconds) {
 }
 
 test('shows what was reported, and a dash for what was not', async () => {
-  await renderBeforeMidnight();
+  await renderAt(BEFORE_MIDNIGHT);
   expect(await screen.findByLabelText('PV 14.2 kWh')).toBeTruthy();
   expect(screen.getByLabelText('Load unknown')).toBeTruthy();
   expect(screen.queryByText('Generator')).toBeNull();
 });
 
+const NOTHING_YET = [{ pvKwh: 0, loadKwh: 0, genKwh: 0, coveragePct: 0 }];
+
 test('a day with no readings yet shows dashes, not zeros', async () => {
-  await renderScreen(() => <TodayCard siteId="site-1" />, {
-    params: { siteId: 'site-1' },
-    routes: { [REPORTS]: [{ pvKwh: 0, loadKwh: 0, genKwh: 0, coveragePct: 0 }] },
-  });
+  await renderAt(NOON, { 'GET /sites': [aSite({ latest: null })], [REPORTS]: NOTHING_YET });
   await screen.findByText('No readings yet');
   expect(screen.getByLabelText('PV unknown')).toBeTruthy();
   expect(screen.queryByLabelText(/0\.0 kWh/)).toBeNull();
 });
 
+test('the first totals of a live site follow within seconds', async () => {
+  const app = await renderAt(NOON, { [REPORTS]: NOTHING_YET });
+  await screen.findByText('Adding up…');
+  app.server.routes[REPORTS] = report(0.01);
+  await wait(app, 10);
+  expect(screen.getByLabelText('PV 0.01 kWh')).toBeTruthy();
+});
+
 test('at the site’s midnight, yesterday’s totals go, even if no answer comes', async () => {
-  const app = await renderBeforeMidnight();
+  const app = await renderAt(BEFORE_MIDNIGHT);
   await screen.findByLabelText('PV 14.2 kWh');
   app.server.routes[REPORTS] = NEVER_ANSWERS;
   await wait(app, 15);
@@ -56,7 +66,7 @@ test('at the site’s midnight, yesterday’s totals go, even if no answer comes
 });
 
 test('totals are fetched again, and dated once the site stops reporting', async () => {
-  const app = await renderBeforeMidnight('2026-07-13T14:20:00Z');
+  const app = await renderAt('2026-07-13T14:20:00Z');
   await screen.findByLabelText('PV 14.2 kWh');
   app.server.routes[REPORTS] = report(14.3);
   await wait(app, 35);
