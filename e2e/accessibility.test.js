@@ -196,6 +196,10 @@ browserTest('Accessibility: signing in, and a new account', async (t) => {
   t.mock.method(console, 'log', () => {});
   const { page, visit, check, checkDialog, finish } = await startTour(await openPage(t, server));
   await visit('/', 'sign-in', 'There is no password');
+  // The server's own pages open in a browser, which enlarges them by zooming.
+  const { url } = await server.anonymous.post('/auth/start', { email: LONG.email });
+  await visit(url, 'sign-in-code', /digit code/, { largeText: false });
+  await visit(`${url}x`, 'sign-in-ended', 'This sign-in has ended', { largeText: false });
   await page.goto(await signInLink(server, await server.signIn(LONG.email)));
   await check('sites-empty', 'No sites yet');
 

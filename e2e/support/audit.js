@@ -14,7 +14,7 @@ const SETUPS = [
 ];
 
 /**
- * Everything that is wrong with what a page shows, at each size. The page needs `allowFontScale`.
+ * Everything that is wrong with what a page shows, at each size. `largeText` needs `allowFontScale`.
  * With SCREENSHOT_DIR set, a picture of each size is saved there under `name`.
  */
 export async function audit(page, name, { largeText, ...layoutOptions }) {
@@ -22,7 +22,7 @@ export async function audit(page, name, { largeText, ...layoutOptions }) {
   const folder = process.env.SCREENSHOT_DIR;
   for (const setup of SETUPS.filter(({ fontScale }) => largeText || fontScale === 1)) {
     await page.setViewportSize(setup.viewport);
-    await setFontScale(page, setup.fontScale);
+    if (largeText) await setFontScale(page, setup.fontScale);
     await settled(page);
     const found = await page.evaluate(findLayoutFaults, layoutOptions);
     faults.push(...found.map((fault) => `At ${setup.name}: ${fault}`));
