@@ -9,7 +9,7 @@ const calculatorAttachment = object({
 
 /** A screenshot is not part of this: it travels beside `body` in a multipart form. */
 export const feedbackSchema = object({
-  body: requiredText('Message', 2000),
+  body: requiredText('Message', 2000, { multiline: true }),
   attachment: calculatorAttachment
     .typeError('Attachment must be an object')
     .nullable()

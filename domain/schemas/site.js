@@ -19,8 +19,10 @@ const MAX_TARIFF = 1_000_000;
 
 export const tariffField = within(decimalField('Tariff'), 0, MAX_TARIFF);
 
+const zoneNamed = (typed) => moment.tz.zone(typed.replaceAll(' ', '_'));
+
 const timezoneField = textField('Time zone', 64)
-  .transform((name) => (typeof name === 'string' && moment.tz.zone(name)?.name) || name)
+  .transform((name) => (typeof name === 'string' && zoneNamed(name)?.name) || name)
   .test(
     'known',
     'Time zone must be a name such as Europe/London',

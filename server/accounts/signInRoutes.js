@@ -1,6 +1,7 @@
 import formbody from '@fastify/formbody';
 import { normalizeIP } from '@fastify/rate-limit';
 import { grantSchema, signInSchema, signOutSchema } from '../../domain/schemas/account.js';
+import { withPlainDigits } from '../../domain/schemas/fields.js';
 import { describeRoutes } from '../http/describeRoutes.js';
 import { HttpError } from '../http/errors.js';
 import { isoTime } from '../http/isoTime.js';
@@ -84,7 +85,7 @@ export async function signInRoutes(app, context) {
     async (request, reply) => {
       const { ticket } = request.params;
       const typed = request.body?.code;
-      const code = typeof typed === 'string' ? typed.replace(/\D/g, '') : '';
+      const code = typeof typed === 'string' ? withPlainDigits(typed).replace(/\D/g, '') : '';
       const { digits } = (await findOpenSignIn(db, ticket, clock.now())) ?? {};
       if (code.length !== digits) {
         return showPage(reply, ticket, `Enter all ${digits} digits of the code.`);

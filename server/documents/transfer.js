@@ -54,9 +54,6 @@ async function* inChunks(stream) {
   if (size > 0) yield Buffer.concat(pieces);
 }
 
-// A form sends each line break as CR LF, which would count twice against a text's length.
-const asTyped = (value) => (typeof value === 'string' ? value.replaceAll('\r\n', '\n') : value);
-
 // The name and type that the sender claims are never trusted.
 async function typeOf(firstChunk, types) {
   const found = await fileTypeFromBuffer(firstChunk).catch(() => undefined);
@@ -76,7 +73,7 @@ export async function receiveUpload({ db, clock }, request, types, save) {
   try {
     for await (const part of parsed(request.parts())) {
       if (part.type === 'field') {
-        fields.set(part.fieldname, asTyped(part.value));
+        fields.set(part.fieldname, part.value);
         continue;
       }
       for await (const chunk of inChunks(part.file)) {
