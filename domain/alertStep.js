@@ -4,7 +4,7 @@ import { SECOND_MS } from './timing.js';
 export const RULE_METRICS = ['socPct', 'tempC'];
 export const COMPARATORS = ['above', 'below'];
 export const SEVERITIES = ['warning', 'critical'];
-export const HYSTERESIS = 2;
+const HYSTERESIS = 2;
 
 /** The states of one rule on one device. A third, `{ open: false, since }`, waits out forSeconds. */
 export const QUIET = Object.freeze({ open: false, since: null });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '../../domain/timing.js';
 import { isoTime } from '../http/isoTime.js';
 
-export const PUSH_LIFETIME_MS = MINUTE_MS;
+const PUSH_LIFETIME_MS = MINUTE_MS;
 
 export const pushView = ({ turn, ...row }) => ({
   ...row,

@@ -5,7 +5,7 @@ import { listDevices } from '../devices/devices.js';
 import { describeRoutes } from '../http/describeRoutes.js';
 import { HttpError, notFound } from '../http/errors.js';
 import { isoTime } from '../http/isoTime.js';
-import { listOf } from '../http/shapes.js';
+import { JSON_TYPE, listOf } from '../http/shapes.js';
 import { sortRecords } from './blocks.js';
 import { readChart } from './charts.js';
 import { readCurve } from './curve.js';
@@ -25,8 +25,6 @@ import {
 import { CHART, CURVE, PREVIEW, REPORT, TIME_TO_GO } from './shapes.js';
 import { readChargeTrend } from './trend.js';
 import { startUpkeep } from './upkeep.js';
-
-const JSON_TYPE = 'application/json; charset=utf-8';
 
 const route = describeRoutes('History');
 

@@ -3,6 +3,9 @@
  * no reply is checked against them or filtered by them while the server runs.
  */
 
+/** For a reply whose JSON is already written. */
+export const JSON_TYPE = 'application/json; charset=utf-8';
+
 export const TEXT = { type: 'string' };
 export const ID = { type: 'string', format: 'uuid' };
 export const TIME = { type: 'string', format: 'date-time' };

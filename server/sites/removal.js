@@ -11,8 +11,8 @@ const REMOVALS_AT_ONCE = 8;
 const REQUEST_SHARE_MS = 2 * SECOND_MS;
 const TAKE_OVER_MS = 5 * SECOND_MS;
 
-const ALERTS = { table: 'alerts', key: ['id'], rowsPerStep: 250 };
-const PUSHES = { table: 'pushes', key: ['id'], rowsPerStep: 250 };
+const ALERTS = { table: 'alerts', key: ['id'], rowsPerStep: 100 };
+const PUSHES = { table: 'pushes', key: ['id'], rowsPerStep: 100 };
 
 /**
  * The first step of deleting sites: at the commit, no one can reach them any more. Gives the ids

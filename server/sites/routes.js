@@ -2,7 +2,7 @@ import { siteSchema } from '../../domain/schemas/site.js';
 import { lockUser } from '../accounts/users.js';
 import { unreadAndOpenCounts } from '../alerts/alerts.js';
 import { describeRoutes } from '../http/describeRoutes.js';
-import { listOf } from '../http/shapes.js';
+import { JSON_TYPE, listOf } from '../http/shapes.js';
 import { hashSecret, newSecret } from '../secrets.js';
 import { createSite } from './createSite.js';
 import { memberRoutes } from './memberRoutes.js';
@@ -13,7 +13,7 @@ import {
   startFinishingRemovals,
 } from './removal.js';
 import { GATEWAY_KEY, NEW_SITE, SITE } from './shapes.js';
-import { listSites, presentSite, requireRoomForSite } from './sites.js';
+import { presentSite, requireRoomForSite, siteListJson } from './sites.js';
 
 const route = describeRoutes('Sites');
 
@@ -36,13 +36,7 @@ export async function siteRoutes(app, context) {
   app.get(
     '/sites',
     route('user', 'All sites of the account', { replies: { 200: listOf(SITE) } }),
-    async ({ user }) => {
-      const [sites, alerts] = await Promise.all([
-        listSites(db, user.id),
-        unreadAndOpenCounts(db, user.id),
-      ]);
-      return sites.map((site) => presentSite(site, ingest.presence(site.id), alerts.get(site.id)));
-    },
+    async ({ user }, reply) => reply.type(JSON_TYPE).send(await siteListJson(context, user.id)),
   );
 
   app.post(

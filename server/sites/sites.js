@@ -1,7 +1,12 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MAX_SITES_PER_ACCOUNT } from '../../domain/limits.js';
+import { unreadAndOpenCounts } from '../alerts/alerts.js';
+import { inBatches } from '../db/batches.js';
 import { HttpError } from '../http/errors.js';
 import { isoTime } from '../http/isoTime.js';
 
+const SITES_PER_TURN = 250;
+const [OPENING, COMMA, CLOSING] = ['[', ',', ']'].map((text) => Buffer.from(text));
 const NO_ALERTS = { unread: 0, open: 0 };
 
 const SHOWN_COLUMNS = [
@@ -17,8 +22,7 @@ const SHOWN_COLUMNS = [
   'viewOnly',
 ];
 
-/** The user's sites in the order that they were added, each with `role` and `viewOnly`. */
-export const listSites = (db, userId) =>
+const listSites = (db, userId) =>
   db
     .selectFrom('memberships')
     .innerJoin('sites', 'sites.id', 'memberships.siteId')
@@ -26,6 +30,23 @@ export const listSites = (db, userId) =>
     .where('userId', '=', userId)
     .orderBy('no')
     .execute();
+
+/**
+ * The JSON of the user's sites, in the order that they were added. It is written a few sites at a
+ * turn, so that a large fleet's list delays no alert.
+ */
+export async function siteListJson({ db, ingest }, userId) {
+  const sites = await listSites(db, userId);
+  const alerts = await unreadAndOpenCounts(db, userId);
+  const present = (site) => presentSite(site, ingest.presence(site.id), alerts.get(site.id));
+  const pieces = [];
+  for (const batch of inBatches(sites, SITES_PER_TURN)) {
+    if (pieces.length > 0) await nextTurn();
+    const items = Buffer.from(JSON.stringify(batch.map(present))).subarray(1, -1);
+    pieces.push(...(pieces.length > 0 ? [COMMA, items] : [items]));
+  }
+  return Buffer.concat([OPENING, ...pieces, CLOSING]);
+}
 
 export function presentSite(site, { online, lastSeen, latest }, alerts = NO_ALERTS) {
   const statusWhenOnline = alerts.open > 0 ? 'alarm' : 'online';
@@ -38,7 +59,7 @@ export function presentSite(site, { online, lastSeen, latest }, alerts = NO_ALER
     currency: site.currency,
     gatewaySerial: site.gatewaySerial,
     status: online ? statusWhenOnline : 'offline',
-    lastSeen: isoTime(lastSeen),
+    lastSeen: latest?.receivedAt ?? isoTime(lastSeen),
     role: site.role,
     viewOnly: Boolean(site.viewOnly),
     unreadAlerts: alerts.unread,

@@ -150,5 +150,6 @@ test('the site quota holds for requests that arrive together', async (t) => {
   }
   const replies = await Promise.all([1, 2, 3].map(() => owner.request('POST', '/sites', FARM)));
   assert.deepEqual(replies.map(({ status }) => status).sort(), [201, 422, 422]);
-  assert.equal((await owner.get('/sites')).length, MAX_SITES_PER_ACCOUNT);
+  const listed = (await owner.get('/sites')).map(({ id }) => id);
+  assert.deepEqual(listed.slice(1, -1), ids);
 });
