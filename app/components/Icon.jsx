@@ -18,7 +18,10 @@ export const DEVICE_ICONS = {
   gateway: 'router-wireless',
 };
 
-/** A Material Design icon. It is decoration: the words beside it, or its button, carry the label. */
+/**
+ * A Material Design icon. It is decoration: the words beside it, or its button, carry the label.
+ * Write each name out whole, since the web build keeps only those that it finds in the sources.
+ */
 export function Icon({ name, size = 20, color = colors.text, style }) {
   // A fixed box keeps the layout still while the icon font loads.
   const box = { width: size, height: size, lineHeight: size };

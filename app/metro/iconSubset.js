@@ -1,6 +1,5 @@
 const { mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
-const subsetFont = require('subset-font');
 
 const ICONS = path.dirname(
   require.resolve('@react-native-vector-icons/material-design-icons/package.json'),
@@ -27,6 +26,7 @@ function glyphsInUse(appDir) {
 
 /** Writes the icon font and its glyph map with only the icons in use. Maps each original to its copy. */
 async function writeIconSubset(appDir) {
+  const subsetFont = require('subset-font');
   const glyphs = glyphsInUse(appDir);
   const font = await subsetFont(
     readFileSync(FONT),

@@ -1,15 +1,15 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../components/Button';
 import { ConnectionBanner } from '../components/connection/ConnectionBanner';
 import { Field } from '../components/Field';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
+import { FleetSummary } from '../components/sites/FleetSummary';
 import { NotificationOffer } from '../components/sites/NotificationOffer';
 import { SiteList } from '../components/sites/SiteList';
 import { EmptyState, Loaded } from '../components/States';
-import { countText } from '../helpers/formatNumber';
-import { matchingRows, needsAttention, siteRows } from '../helpers/siteList';
+import { matchingRows, siteRows } from '../helpers/siteList';
 import { useOffline } from '../hooks/useOffline';
 import { useOpenAlerts } from '../hooks/useOpenAlerts';
 import { useSites } from '../hooks/useSite';
@@ -19,6 +19,9 @@ import { colors, space } from '../theme';
 
 // From here on the list is long: it gets a search box, and Add site moves up beside it.
 const MANY_SITES = 8;
+
+// With large text this leaves no room for Add site, which then goes below.
+const SEARCH_WIDTH = 140;
 
 const LINKS = [
   { route: 'Documents', label: 'Documents', icon: 'folder-outline' },
@@ -31,13 +34,6 @@ const LINKS = [
   },
 ];
 
-function summaryOf(rows) {
-  if (rows.length === 0) return undefined;
-  const sites = countText(rows.length, 'site');
-  const troubled = rows.filter(needsAttention).length;
-  return troubled ? `${sites} · ${countText(troubled, 'needs', 'need')} attention` : sites;
-}
-
 function refresh() {
   reconnectNow();
   return refreshResources(['/sites', '/alerts']);
@@ -47,6 +43,7 @@ export function SitesScreen({ navigation }) {
   const sites = useSites();
   const openAlerts = useOpenAlerts();
   const offline = useOffline();
+  const { fontScale } = useWindowDimensions();
   const [search, setSearch] = useState('');
   const searched = useDeferredValue(search);
   const rows = useMemo(() => siteRows(sites.data ?? [], openAlerts), [sites.data, openAlerts]);
@@ -71,7 +68,7 @@ export function SitesScreen({ navigation }) {
         returnKeyType="search"
         value={search}
         onChange={setSearch}
-        style={styles.search}
+        style={[styles.search, { flexBasis: SEARCH_WIDTH * fontScale }]}
       />
       <Button compact {...addSite} />
     </View>
@@ -98,10 +95,14 @@ export function SitesScreen({ navigation }) {
     <Screen
       wide
       title="Sites"
-      subtitle={summaryOf(rows)}
       scroll={false}
       onBack={null}
-      banner={offline && <ConnectionBanner />}
+      banner={
+        <>
+          <FleetSummary rows={rows} />
+          {offline && <ConnectionBanner />}
+        </>
+      }
       actions={
         <View style={styles.links}>
           {LINKS.map(({ route, ...link }) => (
@@ -134,6 +135,6 @@ export function SitesScreen({ navigation }) {
 const styles = StyleSheet.create({
   links: { flexDirection: 'row', marginRight: -10 },
   spaced: { marginBottom: space.md },
-  searchBar: { flexDirection: 'row', gap: space.sm },
-  search: { flex: 1 },
+  searchBar: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  search: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,15 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as formatNumber from '../helpers/formatNumber';
 import { anAlert, aReading, aSite } from '../testing/fixtures';
+import { press } from '../testing/interact';
 import { TIMED_OUT } from '../testing/memoryServer';
 import { pushChannel } from '../testing/recordingPushChannel';
-import { renderScreen, settle } from '../testing/renderScreen';
+import { renderScreen } from '../testing/renderScreen';
 import { SitesScreen } from './SitesScreen';
 
 const showSites = (sites, routes) =>
   renderScreen(SitesScreen, { routes: { 'GET /sites': sites, ...routes } });
 const named = (...names) => names.map((name) => aSite({ id: name, name }));
-const press = (name) => settle(() => fireEvent.press(screen.getByRole('button', { name })));
 const namesShown = () => screen.getAllByText(/^Farm /).map(({ props }) => props.children);
 
 beforeEach(() => jest.useFakeTimers());
@@ -57,16 +57,17 @@ test('sites in alarm come first, the critical before the rest, then those offlin
     status: 'offline',
   });
   expect(namesShown()).toEqual(['Farm E', 'Farm D', 'Farm C', 'Farm 9', 'Farm 10']);
-  screen.getByText('5 sites · 2 need attention');
+  screen.getByText('5 sites · 2 need attention · 1 offline');
   expect(screen.getAllByLabelText('1 unread')).toHaveLength(2);
 
   await emit({ ...alert('Farm E', { state: 'cleared' }), event: 'cleared' });
-  screen.getByText('5 sites · 1 needs attention');
+  screen.getByText('5 sites · 1 needs attention · 1 offline');
 });
 
 test('offline, readings are dated, the status is unknown and Add site is disabled', async () => {
-  const { goOffline } = await showSites([aSite()]);
+  const { goOffline } = await showSites([aSite({ status: 'offline' })]);
   await goOffline();
+  screen.getByText('1 site');
   expect(screen.getAllByText(/^Last updated/)).toHaveLength(2);
   screen.getByText('Unknown');
   expect(screen.getByRole('button', { name: 'Add site' })).toBeDisabled();

@@ -22,7 +22,10 @@ jest.mock('expo-linking', () => ({
 // The stack navigator still imports a module that React Native warns about.
 jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ __esModule: true, default() {} }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('@react-native-vector-icons/material-design-icons', () => 'Icon');
+jest.mock(
+  '@react-native-vector-icons/material-design-icons',
+  () => require('./CheckedIcon').CheckedIcon,
+);
 jest.mock('../services/pushChannel', () => require('./recordingPushChannel'));
 
 globalThis.WebSocket = FakeSocket;

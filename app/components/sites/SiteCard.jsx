@@ -73,9 +73,7 @@ export const SiteCard = memo(function SiteCard({ site, worst, open, unread, unit
     <Card onPress={() => onOpen(site.id)} style={styles.card}>
       <View style={styles.top}>
         <View style={styles.names}>
-          <Text variant="heading" numberOfLines={2}>
-            {site.name}
-          </Text>
+          <Text variant="heading">{site.name}</Text>
           <Text variant="caption">{SITE_TYPE_LABELS[site.type]}</Text>
         </View>
         <View style={styles.marks}>
@@ -96,6 +94,7 @@ export const SiteCard = memo(function SiteCard({ site, worst, open, unread, unit
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  names: { flex: 1, minWidth: '40%' },
+  // A name that does not fit beside the marks takes the whole line, and they go below.
+  names: { flexGrow: 1, flexShrink: 1 },
   marks: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

@@ -8,8 +8,10 @@ import { colors, radius, space } from '../../theme';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { IconButton } from '../IconButton';
 import { pageStyle } from '../Screen';
-import { Text } from '../Text';
+import { Pinned, Text } from '../Text';
 import { SiteStatusChip } from './SiteStatusChip';
+
+const LONG_NAME = 20;
 
 function Freshness({ siteId }) {
   const { live, updatedAt } = useFreshness(siteId);
@@ -33,25 +35,26 @@ export function SiteHeader({ siteId, onBack }) {
   const inAlarm = useOpenAlerts(siteId).length > 0 || site?.status === 'alarm';
   return (
     <View style={pageStyle(true)}>
-      <View style={styles.header}>
-        <IconButton icon="chevron-left" size={28} label="Back" onPress={onBack} />
-        <View style={styles.words}>
-          <Text
-            variant="title"
-            role="heading"
-            aria-level={1}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-          >
-            {site?.name}
-          </Text>
-          <View style={styles.facts}>
-            <SiteStatusChip siteId={siteId} inAlarm={inAlarm} />
-            <Freshness siteId={siteId} />
+      <Pinned>
+        <View style={styles.header}>
+          <IconButton icon="chevron-left" size={28} label="Back" onPress={onBack} />
+          <View style={styles.words}>
+            <Text
+              variant={site?.name.length > LONG_NAME ? 'heading' : 'title'}
+              role="heading"
+              aria-level={1}
+              numberOfLines={1}
+            >
+              {site?.name}
+            </Text>
+            <View style={styles.facts}>
+              <SiteStatusChip siteId={siteId} inAlarm={inAlarm} />
+              <Freshness siteId={siteId} />
+            </View>
           </View>
         </View>
-      </View>
-      <ConnectionBanner siteId={siteId} style={styles.banner} />
+        <ConnectionBanner siteId={siteId} style={styles.banner} />
+      </Pinned>
     </View>
   );
 }

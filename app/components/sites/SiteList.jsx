@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { memo, useMemo } from 'react';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnits } from '../../hooks/useUnits';
 import { useWideLayout } from '../../hooks/useWideLayout';
@@ -13,9 +13,21 @@ const USUAL_CELL_HEIGHT = 164;
 const keyOf = ({ site }) => site.id;
 const heightIn = ({ nativeEvent }) => nativeEvent.layout.height;
 
-/** The cards of `siteRows`, drawn only near the viewport and a few at a time. */
+const Cell = memo(function Cell({ row, isHalf, layouts, ...card }) {
+  return (
+    <View
+      onLayout={(event) => layouts.noteItem(row, heightIn(event))}
+      style={[styles.cell, isHalf && styles.halfCell]}
+    >
+      <SiteCard {...row} {...card} />
+    </View>
+  );
+});
+
+/** The cards of `siteRows`, drawn only near the viewport and one at a time. */
 export function SiteList({ rows, onOpen, onRefresh, header, footer, empty }) {
-  const columns = useWideLayout() ? 2 : 1;
+  const isWide = useWideLayout();
+  const columns = isWide ? 2 : 1;
   const units = useUnits();
   const { bottom } = useSafeAreaInsets();
   const layouts = useMemo(
@@ -29,12 +41,7 @@ export function SiteList({ rows, onOpen, onRefresh, header, footer, empty }) {
       data={rows}
       keyExtractor={keyOf}
       renderItem={({ item }) => (
-        <View
-          onLayout={(event) => layouts.noteItem(item, heightIn(event))}
-          style={[styles.cell, columns > 1 && styles.halfCell]}
-        >
-          <SiteCard {...item} units={units} onOpen={onOpen} />
-        </View>
+        <Cell row={item} isHalf={isWide} layouts={layouts} units={units} onOpen={onOpen} />
       )}
       getItemLayout={layouts.getItemLayout}
       initialNumToRender={5}
@@ -44,8 +51,12 @@ export function SiteList({ rows, onOpen, onRefresh, header, footer, empty }) {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-      columnWrapperStyle={columns > 1 ? styles.columns : undefined}
-      contentContainerStyle={[pageStyle(true), { flexGrow: 1, paddingBottom: space.xl + bottom }]}
+      columnWrapperStyle={isWide ? styles.columns : undefined}
+      contentContainerStyle={[
+        pageStyle(true),
+        rows.length > 0 ? styles.cards : styles.noCards,
+        { paddingBottom: space.xl + bottom },
+      ]}
       ListHeaderComponent={
         <View onLayout={(event) => layouts.noteHeader(heightIn(event))}>{header}</View>
       }
@@ -56,6 +67,9 @@ export function SiteList({ rows, onOpen, onRefresh, header, footer, empty }) {
 }
 
 const styles = StyleSheet.create({
+  // As a flex box, a browser would lay every card out again whenever one is added.
+  cards: Platform.select({ web: { display: 'block' }, default: {} }),
+  noCards: { flexGrow: 1 },
   cell: { paddingBottom: space.md },
   halfCell: { width: '50%', paddingHorizontal: space.md / 2 },
   columns: { marginHorizontal: -space.md / 2 },

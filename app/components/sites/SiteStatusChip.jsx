@@ -1,6 +1,6 @@
 import { useIsLive } from '../../hooks/useFreshness';
 import { useIsUpToDate } from '../../hooks/useIsUpToDate';
-import { Chip, StatusChip } from '../Chip';
+import { StatusChip } from '../Chip';
 
 /** Online, offline or alarm. Cut off from the server it says Unknown, since any other is a guess. */
 export function SiteStatusChip({ siteId, inAlarm }) {
@@ -8,5 +8,5 @@ export function SiteStatusChip({ siteId, inAlarm }) {
   const live = useIsLive(siteId);
   if (live) return <StatusChip status={inAlarm ? 'alarm' : 'online'} />;
   if (upToDate) return <StatusChip status="offline" />;
-  return <Chip label="Unknown" icon="help-circle-outline" />;
+  return <StatusChip status="unknown" />;
 }
