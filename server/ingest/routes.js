@@ -43,6 +43,8 @@ export async function ingestRoutes(app, { clock, ingest }) {
         UNLIMITED,
       ),
       bodyLimit: MAX_MESSAGE_BYTES,
+      // Headers for browsers would cost more than storing and judging the report.
+      helmet: false,
       validatorCompiler: () => (body) => {
         const problem = checkPostedReports(body, 'body');
         return problem ? { error: new HttpError(422, problem) } : { value: body };
