@@ -1,7 +1,10 @@
 import { sql } from 'kysely';
 
-// Few, since a row can hold a piece of a document or a large commit of the journal.
 const PAGE_ROWS = 100;
+
+// A row of these can hold a megabyte.
+const BULKY_TABLES = ['fileChunks', 'journal'];
+const BULKY_PAGE_ROWS = 10;
 
 /** In the order of their creation, so that each comes after those that it refers to. */
 async function listTables(source) {
@@ -39,7 +42,7 @@ async function copyTable(source, target, table) {
       .select('rowid as sourceRowid')
       .where('rowid', '>', after)
       .orderBy('rowid')
-      .limit(PAGE_ROWS)
+      .limit(BULKY_TABLES.includes(table) ? BULKY_PAGE_ROWS : PAGE_ROWS)
       .execute();
     if (page.length === 0) return copied;
     await target.insertInto(table).values(page.map(toTargetRow)).execute();
