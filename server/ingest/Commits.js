@@ -1,7 +1,7 @@
 import { publishAlerts } from '../alerts/alerts.js';
-import { telemetryOf } from '../live/telemetry.js';
 import { Batch } from './Batch.js';
 import { captureBatch, writeBatch } from './journal.js';
+import { telemetryOf } from './telemetry.js';
 
 const COMMIT_INTERVAL_MS = 25;
 

@@ -2,10 +2,10 @@ import { EventEmitter } from 'node:events';
 import { SECOND_MS } from '../../domain/timing.js';
 import { databaseUnavailable, HttpError } from '../http/errors.js';
 import { CLOSE } from '../http/sockets.js';
-import { Presence } from '../live/Presence.js';
 import { hashSecret } from '../secrets.js';
 import { Engine } from './Engine.js';
 import { readSites, restoreSite } from './loadSites.js';
+import { Presence } from './Presence.js';
 import { SiteLocator } from './SiteLocator.js';
 
 const RECOVERY_RETRY_MS = SECOND_MS;

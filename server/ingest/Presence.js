@@ -1,6 +1,6 @@
 import { FIELDS } from '../../domain/readings.js';
 import { isoTime } from '../http/isoTime.js';
-import { isOnline } from '../ingest/Site.js';
+import { isOnline } from './Site.js';
 import { telemetryOf } from './telemetry.js';
 
 const UNKNOWN_VALUES = Object.fromEntries(FIELDS.map((field) => [field, null]));
