@@ -53,11 +53,11 @@ export function siteTotal({ field, mode, sources, standIns }, valueOf) {
 
 /** The power and SOC figures that lack a device which usually contributes to them. */
 export function partialFields(plan, valueOf) {
-  const isMissing = ({ device }, field) => !device.retiredAt && valueOf(device, field) === null;
-  return plan
-    .filter(({ field }) => field === 'socPct' || POWER_FIELDS.includes(field))
-    .filter(({ field, sources, standIns }) =>
-      [...sources, ...standIns].some((source) => isMissing(source, field)),
-    )
-    .map(({ field }) => field);
+  const partial = [];
+  for (const { field, sources, standIns } of plan) {
+    if (field !== 'socPct' && !POWER_FIELDS.includes(field)) continue;
+    const isMissing = ({ device }) => !device.retiredAt && valueOf(device, field) === null;
+    if (sources.some(isMissing) || standIns.some(isMissing)) partial.push(field);
+  }
+  return partial;
 }
