@@ -80,14 +80,15 @@ test('a block that changes while its day is being packed is kept', async (t) => 
   const load = async () => (await loadRanges(db, 'blocks', 'readings', [day])).get(site.no);
   const { readings } = (await load())[1];
 
-  const begin = t.mock.method(db, 'transaction', () => ({
+  // A handle of the test's own, so that the server's transactions are not intercepted.
+  const overtaken = db.withoutPlugins();
+  overtaken.transaction = () => ({
     async execute(work) {
-      begin.mock.restore();
       await db.updateTable('blocks').set({ readings }).where('startAt', '=', START).execute();
       return db.transaction().execute(work);
     },
-  }));
-  await archiveDay(db, site.no, START);
+  });
+  await archiveDay(overtaken, site.no, START);
   assert.equal(await countRows(server, 'archives'), 0);
 
   await Promise.all([archiveDay(db, site.no, START), archiveDay(db, site.no, START)]);

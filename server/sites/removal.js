@@ -8,8 +8,8 @@ import { deleteHistory } from '../history/deletion.js';
 const REMOVALS_AT_ONCE = 8;
 
 // A request deletes for this long at most. A job takes over what is left, a little later.
-const REQUEST_SHARE_MS = 2 * SECOND_MS;
-const TAKE_OVER_MS = 5 * SECOND_MS;
+const REQUEST_SHARE_MS = 5 * SECOND_MS;
+const TAKE_OVER_MS = 6 * SECOND_MS;
 
 const ALERTS = { table: 'alerts', key: ['id'], rowsPerStep: 100 };
 const PUSHES = { table: 'pushes', key: ['id'], rowsPerStep: 100 };
