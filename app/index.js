@@ -6,4 +6,9 @@ import './services/files';
 
 // Outside any component, because the system may start the task without showing the app.
 setUpBackgroundCheck();
-registerRootComponent(App);
+
+const start = () => registerRootComponent(App);
+
+// React makes Errors as it loads. To trace one to the bundle's top level, V8 parses it all again.
+if (process.env.EXPO_OS === 'web') queueMicrotask(start);
+else start();
