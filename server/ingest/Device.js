@@ -1,6 +1,6 @@
 import { FIELDS, SCALE } from '../../domain/readings.js';
 import { Sensor } from '../alerts/Sensor.js';
-import { fieldsOfMask, MASK_BITS } from './records.js';
+import { FIELD_INDEXES, fieldsOfMask, MASK_BITS } from './records.js';
 
 /** One device of a site that this server judges: its row, and its newest live point. */
 export class Device {
@@ -50,12 +50,18 @@ export class Device {
     this.lastLiveAt = now;
   }
 
-  /** The known values of the newest live point, by field. */
-  knownValues() {
-    const values = {};
-    FIELDS.forEach((field, index) => {
-      if (this.latestMask & (1 << index)) values[field] = this.latestValues[index] / SCALE;
-    });
+  /** A value of the newest live point, or null. */
+  latestValue(field) {
+    const index = FIELD_INDEXES.get(field);
+    return this.latestMask & (1 << index) ? this.latestValues[index] / SCALE : null;
+  }
+
+  /** Adds the known values of the newest live point to `values`, by field. */
+  knownValues(values = {}) {
+    for (const field of this.reports) {
+      const value = this.latestValue(field);
+      if (value !== null) values[field] = value;
+    }
     return values;
   }
 

@@ -4,12 +4,11 @@ import { assignChecks, judgeSensor } from '../alerts/ruleChecks.js';
 import { noteLateLoneReport, noteLiveReport, raiseClockWarning } from '../alerts/watchdog.js';
 import { noteFields, reinstateDevice } from './equipment.js';
 import { checkAlarms, checkPoint, checkReport } from './messages.js';
-import { HEADER_WORDS, MASK_BITS, SLOT_SHIFT, writeHeader } from './records.js';
+import { FIELD_INDEXES, HEADER_WORDS, MASK_BITS, SLOT_SHIFT, writeHeader } from './records.js';
 import { dateReport, followsClockReset, isRepeat } from './reportTime.js';
 
 const MAX_POINT_WORDS = 1 + FIELDS.length;
 
-const FIELD_INDEXES = new Map(FIELDS.map((field, index) => [field, index]));
 const pointValues = new Int32Array(FIELDS.length);
 
 const byTime = (one, other) => one.moment.ts - other.moment.ts;

@@ -14,6 +14,8 @@ export const SLOT_SHIFT = 16;
 export const MASK_BITS = (1 << SLOT_SHIFT) - 1;
 const LIVE_FLAG = 1 << 10;
 
+export const FIELD_INDEXES = new Map(FIELDS.map((field, index) => [field, index]));
+
 export const fieldsOfMask = (mask) => FIELDS.filter((_, index) => mask & (1 << index));
 
 export const recordTs = (words, at) =>

@@ -5,11 +5,8 @@ import { isoTime } from '../http/isoTime.js';
 /** The live message for a site's newest live report, or null if it has had none. */
 export function telemetryOf(site) {
   if (!site.lastLiveAt) return null;
-  const points = new Map();
-  for (const device of site.devices) {
-    if (device.latestTs === site.latestTs) points.set(device, device.knownValues());
-  }
-  const valueOf = (device, field) => points.get(device)?.[field] ?? null;
+  const isInReport = (device) => device.latestTs === site.latestTs;
+  const valueOf = (device, field) => (isInReport(device) ? device.latestValue(field) : null);
 
   const message = {
     type: 'telemetry',
@@ -23,6 +20,6 @@ export function telemetryOf(site) {
   }
   message.partialFields = partialFields(site.totalsPlan, valueOf);
   message.partial = message.partialFields.length > 0;
-  message.devices = [...points].map(([{ id }, values]) => ({ id, ...values }));
+  message.devices = site.devices.filter(isInReport).map((one) => one.knownValues({ id: one.id }));
   return message;
 }
