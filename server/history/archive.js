@@ -1,6 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { DAY_MS, HOUR_MS } from '../../domain/timing.js';
-import { assertIntact, DamagedHistoryError, decoding, unwrap, wrap } from './envelope.js';
+import { TIME_KEY } from './blocks.js';
+import { joinColumns, NO_COLUMN, packedColumnAt, splitColumns } from './columns.js';
+import { DamagedHistoryError, decoding, unwrap, wrap } from './envelope.js';
 
 /*
  * An archive holds the blocks of one UTC day, regrouped by column. A column deflates better among
@@ -16,9 +18,6 @@ import { assertIntact, DamagedHistoryError, decoding, unwrap, wrap } from './env
 
 const WORD_BYTES = 4;
 const PAIR_BYTES = 2 * WORD_BYTES;
-const SIZE_BYTES = 3;
-const NO_COLUMN = Buffer.alloc(SIZE_BYTES);
-const TIME_KEY = 0;
 const MAX_INFLATED_BYTES = 64 * 1024 * 1024;
 
 function pair(first, second) {
@@ -29,35 +28,11 @@ function pair(first, second) {
 
 const pairAt = (bytes, at) => [bytes.readUInt32LE(at), bytes.readUInt32LE(at + WORD_BYTES)];
 
-const varint = (value) =>
-  value < 0x80 ? [value] : [(value & 0x7f) | 0x80, ...varint(value >>> 7)];
-
-const columnAt = (bytes, at) =>
-  bytes.subarray(at, at + SIZE_BYTES + bytes.readUIntLE(at, SIZE_BYTES));
-
-function splitBlock(readings) {
-  const body = unwrap(readings, MAX_INFLATED_BYTES);
-  let at = 0;
-  function readVarint() {
-    const byte = body[at++];
-    return byte >= 0x80 ? (byte & 0x7f) + 0x80 * readVarint() : byte;
-  }
-  const rows = readVarint();
-  const columns = new Map();
-  for (let left = readVarint(); left > 0; left--) {
-    const key = readVarint();
-    columns.set(key, columnAt(body, at));
-    at += columns.get(key).length;
-  }
-  assertIntact(at === body.length, 'they have the wrong size');
-  return { rows, columns };
-}
-
 /** Packs a day's stored blocks, which are in time order. Other work gets its turn on the way. */
 export async function packArchive(dayStart, storedBlocks) {
   const blocks = [];
   for (const { startAt, readings } of storedBlocks) {
-    blocks.push({ startAt, ...decoding('readings', startAt, () => splitBlock(readings)) });
+    blocks.push({ startAt, ...decoding('readings', startAt, () => splitColumns(readings)) });
     await nextTurn();
   }
   const parts = [];
@@ -82,7 +57,7 @@ function inflateParts(readings, keys) {
     const [key, size] = pairAt(body, at);
     const stored = body.subarray(at + PAIR_BYTES, (at += PAIR_BYTES + size));
     if (parts.length > 0 && key !== TIME_KEY && keys?.has(key) === false) continue;
-    parts.push({ key: Buffer.from(varint(key)), bytes: unwrap(stored, MAX_INFLATED_BYTES), at: 0 });
+    parts.push({ key, bytes: unwrap(stored, MAX_INFLATED_BYTES), at: 0 });
   }
   return parts;
 }
@@ -92,12 +67,11 @@ function unpackArchive({ startAt, readings }, keys) {
   return Array.from({ length: contents.length / PAIR_BYTES }, (_, index) => {
     const [offset, rows] = pairAt(contents, index * PAIR_BYTES);
     const columns = streams.flatMap((stream) => {
-      const column = columnAt(stream.bytes, stream.at);
+      const column = packedColumnAt(stream.bytes, stream.at);
       stream.at += column.length;
-      return column.length > SIZE_BYTES ? [[stream.key, column]] : [];
+      return column.length > NO_COLUMN.length ? [[stream.key, column]] : [];
     });
-    const head = Buffer.from([...varint(rows), ...varint(columns.length)]);
-    return { startAt: startAt + offset, readings: wrap(Buffer.concat([head, ...columns.flat()])) };
+    return { startAt: startAt + offset, readings: joinColumns(rows, columns) };
   });
 }
 

@@ -13,7 +13,7 @@ import { assertIntact, decoding } from './envelope.js';
 // An hour of unusually frequent or wide reports is split, so that reopening a block stays cheap.
 const MAX_ROWS = 1024;
 const FIELD_BITS = 4;
-const TIME_KEY = 0;
+export const TIME_KEY = 0;
 
 export const EMPTY_BLOCK = { times: new Float64Array(0), columns: new Map() };
 

@@ -195,3 +195,33 @@ export function unpackColumns(stored, isWanted = () => true) {
   assertIntact(reader.at === reader.bytes.length, 'they have the wrong size');
   return { rows, columns, cells };
 }
+
+/** A packed column with nothing but its size, which is 0. */
+export const NO_COLUMN = Buffer.alloc(SIZE_BYTES);
+
+/** The column that starts at `at`, from its size on. */
+export const packedColumnAt = (bytes, at) =>
+  bytes.subarray(at, at + SIZE_BYTES + bytes.readUIntLE(at, SIZE_BYTES));
+
+/** Takes a stored value apart without unpacking it. `columns` maps each key to its packed column. */
+export function splitColumns(stored) {
+  const reader = new Reader(unwrap(stored, MAX_BODY_BYTES));
+  const rows = reader.count(MAX_CELLS);
+  const columns = new Map();
+  for (let left = reader.count(MAX_CELLS); left > 0; left--) {
+    const key = reader.varint();
+    columns.set(key, reader.bytes.subarray(reader.at, (reader.at = reader.columnEnd())));
+  }
+  assertIntact(reader.at === reader.bytes.length, 'they have the wrong size');
+  return { rows, columns };
+}
+
+/** Puts a list of `[key, packed column]` together again. */
+export function joinColumns(rows, columns) {
+  let at = writeVarint(writeVarint(0, rows), columns.length);
+  for (const [key, packed] of columns) {
+    at = writeVarint(at, key);
+    at += packed.copy(body, at);
+  }
+  return wrap(body.subarray(0, at));
+}
