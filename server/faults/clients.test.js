@@ -11,7 +11,7 @@ import {
   postReports,
 } from '../../testing/sockets.js';
 import { iso, LOW, watchedSite } from '../../testing/watchedSite.js';
-import { MAX_MESSAGES_PER_MINUTE } from '../ingest/floodLimit.js';
+import { MAX_MESSAGES_PER_MINUTE } from '../http/floodLimit.js';
 import { MAX_UNREAD_BYTES } from '../live/Viewer.js';
 
 /** A second site beside a watched one. `assertNeighbourAlerts` makes the watched one alert. */

@@ -1,7 +1,11 @@
 import { STATUS_CODES } from 'node:http';
+import { WebSocketServer } from 'ws';
 import { errorBody, HttpError, toHttpError } from './errors.js';
 
 const PING_INTERVAL_MS = 30_000;
+
+// A client that ignores the request to close is cut off after this long.
+const CLOSE_TIMEOUT_MS = 5000;
 
 /** Why the server closes a socket: the code and the reason that the client gets. */
 export const CLOSE = {
@@ -16,6 +20,9 @@ export const CLOSE = {
   flooding: [4429, 'Too many messages'],
   tooManySockets: [4429, 'Too many open sockets for this account'],
 };
+
+export const createSocketServer = (maxPayload) =>
+  new WebSocketServer({ noServer: true, maxPayload, closeTimeout: CLOSE_TIMEOUT_MS });
 
 function refuseUpgrade(socket, error) {
   const body = JSON.stringify(errorBody(error));

@@ -1,9 +1,9 @@
 import WebSocket from 'ws';
 import { MAX_MESSAGE_BYTES } from '../../domain/limits.js';
+import { isFlooding } from '../http/floodLimit.js';
 import { isoTime } from '../http/isoTime.js';
 import { CLOSE } from '../http/sockets.js';
 import { describeCommands, describeDevices } from './equipment.js';
-import { isFlooding } from './floodLimit.js';
 import { takeReports } from './intake.js';
 import { checkHello, checkReports, checkResult } from './messages.js';
 

@@ -1,8 +1,8 @@
 import { planTotals } from '../../domain/siteTotals.js';
 import { REPORT_INTERVAL_MS, STALE_AFTER_MS } from '../../domain/timing.js';
 import { OpenAlerts } from '../alerts/OpenAlerts.js';
+import { newFloodWindow } from '../http/floodLimit.js';
 import { Device } from './Device.js';
-import { newFloodWindow } from './floodLimit.js';
 import { WordBuffer } from './records.js';
 
 const MAX_RECENT_TIMES = 256;

@@ -1,12 +1,11 @@
-import { WebSocketServer } from 'ws';
 import { MAX_MESSAGE_BYTES } from '../../domain/limits.js';
-import { CLOSE, dropSilent } from '../http/sockets.js';
+import { CLOSE, createSocketServer, dropSilent } from '../http/sockets.js';
 import { bearerToken } from '../secrets.js';
 import { GatewayConnection } from './GatewayConnection.js';
 
 /** The WebSocket at /gateway. */
 export function createGatewaySockets(context) {
-  const server = new WebSocketServer({ noServer: true, maxPayload: MAX_MESSAGE_BYTES });
+  const server = createSocketServer(MAX_MESSAGE_BYTES);
   const connections = new Set();
   const stopChecks = dropSilent(connections);
 

@@ -1,10 +1,10 @@
 import { MAX_MESSAGE_BYTES } from '../../domain/limits.js';
 import { describeRoutes } from '../http/describeRoutes.js';
 import { databaseUnavailable, HttpError } from '../http/errors.js';
+import { isFlooding, MAX_MESSAGES_PER_MINUTE } from '../http/floodLimit.js';
 import { choice, COUNT, listOf, record, TEXT } from '../http/shapes.js';
 import { bearerToken } from '../secrets.js';
 import { describeDevices } from './equipment.js';
-import { isFlooding, MAX_MESSAGES_PER_MINUTE } from './floodLimit.js';
 import { takeReports } from './intake.js';
 import { checkPostedReports, POSTED_REPORTS } from './messages.js';
 

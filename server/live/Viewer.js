@@ -1,9 +1,9 @@
 import WebSocket from 'ws';
 import { findSessionUser } from '../accounts/sessions.js';
 import { isId } from '../http/access.js';
+import { isFlooding, newFloodWindow } from '../http/floodLimit.js';
 import { isoTime } from '../http/isoTime.js';
 import { CLOSE } from '../http/sockets.js';
-import { isFlooding, newFloodWindow } from '../ingest/floodLimit.js';
 
 const AUTH_TIMEOUT_MS = 10_000;
 export const MAX_UNREAD_BYTES = 8 * 1024 * 1024;

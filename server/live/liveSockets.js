@@ -1,12 +1,11 @@
-import { WebSocketServer } from 'ws';
-import { dropSilent } from '../http/sockets.js';
+import { createSocketServer, dropSilent } from '../http/sockets.js';
 import { Viewer } from './Viewer.js';
 
 const MAX_MESSAGE_BYTES = 4096;
 
 /** The WebSocket at /live. */
 export function createLiveSockets(context, viewers) {
-  const server = new WebSocketServer({ noServer: true, maxPayload: MAX_MESSAGE_BYTES });
+  const server = createSocketServer(MAX_MESSAGE_BYTES);
   const stopChecks = dropSilent(viewers.all);
 
   return {
