@@ -1,7 +1,16 @@
 export const SITE_TYPE_LABELS = { residential: 'Residential', commercial: 'Commercial' };
 
 const NO_ALERTS = { worst: null, open: 0, unread: 0 };
-const byName = new Intl.Collator('en', { numeric: true, sensitivity: 'base' }).compare;
+
+const plain = (text) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
+// Puts "Farm 9" before "Farm 10". Intl.Collator would too, but making one holds up the first screen.
+const sortKey = (name) => plain(name).replace(/\d+/g, (digits) => digits.padStart(20, '0'));
+const byKey = (a, b) => (a.key > b.key) - (a.key < b.key);
 
 /** Critical before warning, and within each, unread before acknowledged. */
 const weightOf = (alert) =>
@@ -30,17 +39,15 @@ function rankOf({ site, worst }) {
 export function siteRows(sites, openAlerts) {
   const tallies = alertsBySite(openAlerts);
   return sites
-    .map((site) => ({ site, ...(tallies.get(site.id) ?? NO_ALERTS) }))
-    .sort((a, b) => rankOf(b) - rankOf(a) || byName(a.site.name, b.site.name));
+    .map((site) => ({
+      key: sortKey(site.name),
+      row: { site, ...(tallies.get(site.id) ?? NO_ALERTS) },
+    }))
+    .sort((a, b) => rankOf(b.row) - rankOf(a.row) || byKey(a, b))
+    .map(({ row }) => row);
 }
 
 export const needsAttention = (row) => rankOf(row) >= 2;
-
-const plain = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 
 /** The rows whose name or gateway serial holds every word typed, whatever its case or accents. */
 export function matchingRows(rows, typed) {

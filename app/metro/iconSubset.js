@@ -1,5 +1,6 @@
-const { mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs');
+const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
+const { writeCopy } = require('./generated');
 
 const ICONS = path.dirname(
   require.resolve('@react-native-vector-icons/material-design-icons/package.json'),
@@ -24,7 +25,7 @@ function glyphsInUse(appDir) {
   return Object.fromEntries(names.map((name) => [name, glyphs[name]]));
 }
 
-/** Writes the icon font and its glyph map with only the icons in use. Maps each original to its copy. */
+/** Writes the icon font and its glyph map with only the icons in use. */
 async function writeIconSubset(appDir) {
   const subsetFont = require('subset-font');
   const glyphs = glyphsInUse(appDir);
@@ -35,14 +36,7 @@ async function writeIconSubset(appDir) {
       noLayoutClosure: true,
     },
   );
-  const folder = path.join(appDir, 'generated');
-  mkdirSync(folder, { recursive: true });
-  const copy = (original, content) => {
-    const file = path.join(folder, path.basename(original));
-    writeFileSync(file, content);
-    return [original, file];
-  };
-  return new Map([copy(GLYPH_MAP, JSON.stringify(glyphs)), copy(FONT, font)]);
+  return [writeCopy(appDir, GLYPH_MAP, JSON.stringify(glyphs)), writeCopy(appDir, FONT, font)];
 }
 
 module.exports = { glyphsInUse, writeIconSubset };

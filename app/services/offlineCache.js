@@ -23,6 +23,8 @@ const savedLists = new WeakSet();
 
 /** A JSON array of as many of the items as fit, the first ones first. */
 function packed(items) {
+  const all = JSON.stringify(items);
+  if (all.length <= MAX_STORED_CHARS) return all;
   let room = MAX_STORED_CHARS - 1;
   const parts = [];
   for (const item of items) {
@@ -59,13 +61,13 @@ function saveQueries() {
 }
 
 /** Devices are most of a reading, and are of no use offline without that site's device list. */
-function saveReadings() {
+function packedReadings() {
   const queries = queryClient.getQueryCache().getAll();
   const cachedPaths = new Set(queries.map(({ queryKey }) => queryKey[0]));
   const readings = newestReadings().map((reading) =>
     cachedPaths.has(`/sites/${reading.siteId}/devices`) ? reading : { ...reading, devices: [] },
   );
-  storedReadings.writeText(packed(readings));
+  return packed(readings);
 }
 
 async function restoreQueries() {
@@ -98,13 +100,21 @@ export const wipeOfflineCache = () =>
 /** Saves soon after each fetch, and on leaving the front, where the app may be ended unawares. */
 export function startOfflineCache() {
   let saveTimer = null;
+  let writeTimer;
 
   function saveAll() {
     clearTimeout(saveTimer);
     saveTimer = null;
     saveFleetLists();
     saveQueries();
-    saveReadings();
+    clearTimeout(writeTimer);
+    storedReadings.writeText(packedReadings());
+  }
+
+  // In two tasks, since for a fleet the two steps together would make a scroll stutter.
+  function saveReadings() {
+    const text = packedReadings();
+    writeTimer = setTimeout(() => storedReadings.writeText(text));
   }
 
   const unsubscribe = queryClient.getQueryCache().subscribe(({ action }) => {
@@ -119,6 +129,7 @@ export function startOfflineCache() {
     unsubscribe();
     appState.remove();
     clearTimeout(saveTimer);
+    clearTimeout(writeTimer);
     clearInterval(readingsTimer);
   };
 }

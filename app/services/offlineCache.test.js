@@ -23,6 +23,16 @@ test('a cold start with no server has the sites and their last readings, not liv
   expect(readingStore('site-1').get()).toMatchObject({ reading: { socPct: 41 }, live: false });
 });
 
+test('saves the newest readings every 30 s, in case the app is ended in front', async () => {
+  const { emit, goOffline } = await startServices();
+  await fetchAndSave(sitesQuery);
+  await emit(aReading({ socPct: 41 }));
+  await goOffline();
+  await settle(null, 30_000);
+  await restartApp();
+  expect(readingStore('site-1').get().reading.socPct).toBe(41);
+});
+
 test('stays within its bound, keeping the sites and the newest of the rest', async () => {
   const { goOffline } = await startServices({ 'GET /report': 'x'.repeat(100_000) });
   await fetchAndSave(sitesQuery);

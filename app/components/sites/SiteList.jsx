@@ -44,7 +44,7 @@ export function SiteList({ rows, onOpen, onRefresh, header, footer, empty }) {
         <Cell row={item} isHalf={isWide} layouts={layouts} units={units} onOpen={onOpen} />
       )}
       getItemLayout={layouts.getItemLayout}
-      initialNumToRender={5}
+      initialNumToRender={4}
       maxToRenderPerBatch={1}
       updateCellsBatchingPeriod={16}
       windowSize={3}
