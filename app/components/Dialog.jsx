@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 
 import { DISCARD_QUESTION } from '../hooks/useLeaveGuard';
@@ -51,6 +51,8 @@ function Sheet({
  * the text of a failed attempt. While `unsaved`, it asks again before it closes.
  */
 export function Dialog({ visible, unsaved, onCancel, ...content }) {
+  // Left to itself, the backdrop keeps its size when a window is resized.
+  const { width, height } = useWindowDimensions();
   const [leaving, setLeaving] = useState(false);
   function discard() {
     setLeaving(false);
@@ -71,6 +73,8 @@ export function Dialog({ visible, unsaved, onCancel, ...content }) {
       backdropTransitionOutTiming={1}
       backdropColor={colors.backdrop}
       backdropOpacity={1}
+      deviceWidth={width}
+      deviceHeight={height}
       avoidKeyboard
       onBackButtonPress={shown.onCancel}
       onBackdropPress={shown.onCancel}

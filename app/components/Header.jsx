@@ -8,11 +8,11 @@ import { Text } from './Text';
 // A longer title would take two lines on a phone, so it is set smaller.
 const LONG_TITLE = 20;
 
-/** A screen's title. `subtitle` is text or an element, and `actions` sit at the far end. */
-export function Header({ title, subtitle, onBack, actions, style }) {
-  const isLong = !useWideLayout() && title?.length > LONG_TITLE;
+/** A screen's title. `actions` sit at the far end. */
+export function Header({ title, subtitle, onBack, actions }) {
+  const isLong = !useWideLayout() && title.length > LONG_TITLE;
   return (
-    <View style={[styles.header, style]}>
+    <View style={styles.header}>
       {onBack ? (
         <IconButton
           icon="chevron-left"
@@ -32,13 +32,11 @@ export function Header({ title, subtitle, onBack, actions, style }) {
         >
           {title}
         </Text>
-        {typeof subtitle === 'string' ? (
+        {subtitle ? (
           <Text variant="caption" numberOfLines={2}>
             {subtitle}
           </Text>
-        ) : (
-          subtitle
-        )}
+        ) : null}
       </View>
       {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>
@@ -46,7 +44,7 @@ export function Header({ title, subtitle, onBack, actions, style }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 72, flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
+  header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingTop: space.md },
   back: { marginLeft: -space.md },
   words: { flex: 1 },
   longTitle: { fontSize: 18, lineHeight: 24 },

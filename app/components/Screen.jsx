@@ -70,7 +70,6 @@ export function Screen({
               subtitle={subtitle}
               actions={actions}
               onBack={onBack === undefined ? goBack : onBack}
-              style={styles.header}
             />
             {banner}
           </Pinned>
@@ -110,7 +109,6 @@ const styles = StyleSheet.create({
   },
   widePage: { maxWidth: layout.wideWidth },
   top: { gap: space.md, paddingBottom: space.md },
-  header: { minHeight: 60, paddingBottom: 0 },
   content: { flexGrow: 1, gap: space.md },
   fill: { flex: 1 },
   footer: { gap: space.sm, paddingTop: space.md },

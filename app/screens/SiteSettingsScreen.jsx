@@ -38,14 +38,14 @@ export function SiteSettingsScreen({ route, navigation }) {
               <Row key={screen} {...row} onPress={() => navigation.navigate(screen, { siteId })} />
             ))}
           </Section>
+          {isOwner && <ReplaceKey siteId={siteId} />}
+        </>
+        <>
           {isOwner ? (
             <SiteDetailsForm site={site} guard={!end.isPending} />
           ) : (
             <SiteDetails site={site} />
           )}
-        </>
-        <>
-          {isOwner && <ReplaceKey siteId={siteId} />}
           <SiteAccess site={site} ownMembership={ownMembership} end={end} />
         </>
       </Columns>
