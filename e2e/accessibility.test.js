@@ -75,7 +75,7 @@ async function tourOfSite(t, role) {
 
 browserTest('Accessibility: monitoring, alerts and thresholds', async (t) => {
   const { page, visit, check, checkDialog, finish, home, alert } = await tourOfSite(t);
-  await visit('/app', 'sites', 'Alarm', { largeText: false });
+  await visit('/app', 'sites', 'Alarm');
   await visit(home, 'overview', 'Meter 1');
   await page.getByRole('img', { name: /^Power now\. PV: .* Battery: / }).waitFor();
 
@@ -184,10 +184,10 @@ browserTest('Accessibility: a viewer, online and offline', async (t) => {
   await press(page, 'Back');
   await check('offline-sites', 'Reconnect');
   await press(page, new RegExp(LONG.site));
-  await check('offline-overview', 'Not live', { largeText: false });
+  await check('offline-overview', 'Not live');
   await page.getByRole('tab', { name: 'Alerts' }).click();
   await choose(page, 'All');
-  await check('offline-alerts-error', 'Could not load this', { largeText: false });
+  await check('offline-alerts-error', 'Could not load this');
   finish();
 });
 
