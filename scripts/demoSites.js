@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '../domain/timing.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/timing.js';
 import { startSimulator } from '../gateway/simulate.js';
 import { createSimulatedSite } from '../gateway/simulator/site.js';
 import { inBatches } from '../server/db/batches.js';
@@ -6,6 +6,9 @@ import { createSite } from '../server/sites/createSite.js';
 
 const HISTORY_MS = 35 * DAY_MS;
 const HISTORY_STEP_MS = 2 * MINUTE_MS;
+
+// Long enough to drain a full battery past its threshold.
+const SCENARIO_MS = 3 * HOUR_MS;
 
 // One in alarm, two that stay healthy in any season, and one whose gateway goes quiet.
 // The reserve keeps a battery above the default threshold of 20 %.
@@ -21,8 +24,8 @@ export const DEMO_SITES = [
   },
 ];
 
-async function sendHistory(url, key, site, now) {
-  const history = [...site.reports(now - HISTORY_MS, now + 1, HISTORY_STEP_MS)];
+async function sendHistory(url, key, site, from, to) {
+  const history = [...site.reports(from, to, HISTORY_STEP_MS)];
   for (const reports of inBatches(history)) {
     const response = await fetch(`${url}/gateway/reports`, {
       method: 'POST',
@@ -50,8 +53,10 @@ export async function startDemoSite({ url, context }, ownerId, demo, seed) {
     .execute((trx) => createSite(trx, ownerId, fields, Date.now()));
 
   const site = createSimulatedSite({ ...model, seed, timezone });
-  await sendHistory(url, key, site, Date.now());
+  const now = Date.now();
+  await sendHistory(url, key, site, now - HISTORY_MS, now - SCENARIO_MS);
+  site.startScenario(scenario, { gradually: true });
+  await sendHistory(url, key, site, now - SCENARIO_MS, now + 1);
   if (goesQuiet) return;
-  site.startScenario(scenario);
   startSimulator({ server: url, key, site, spoolFolder: context.config.dataDir });
 }

@@ -59,11 +59,13 @@ export function createSimulatedSite({
   let lastTs = null;
   let mainsDrift = 0;
 
-  function startScenario(name) {
+  /** Unless `gradually`, the reading jumps to just short of its default threshold. */
+  function startScenario(name, { gradually = false } = {}) {
     if (!SCENARIOS.includes(name)) {
       throw new Error(`The scenario must be one of: ${SCENARIOS.join(', ')}.`);
     }
     scenario = name;
+    if (gradually) return;
     if (name === 'low-soc') for (const pack of packs) pack.socPct = 20.2;
     if (name === 'overheat') packs[0].tempC = 44;
   }
