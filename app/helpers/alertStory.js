@@ -29,6 +29,7 @@ const DEVICE_ALARM_ADVICE =
 const CLEARED_BECAUSE = {
   rule_changed: 'The threshold was changed, switched off or deleted',
   device_retired: 'The device was retired',
+  escalated: 'It became critical, and a new alert took its place',
 };
 
 /** The rule as it stood when the alert was raised, or null for an alert that no rule raised. */

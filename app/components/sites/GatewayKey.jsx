@@ -59,6 +59,9 @@ export function GatewayKey({ gatewayKey, onCopied }) {
         text={`GATEWAY_KEY=${gatewayKey} solar-monitor gateway ${source} --server ${serverUrl}`}
         {...copying}
       />
+      <Text variant="caption" color={colors.muted}>
+        In a clone of the project, type node bin/solar-monitor.js for solar-monitor.
+      </Text>
     </View>
   );
 }
