@@ -1,5 +1,5 @@
 import { startOfLocalDate } from '@solar-monitor/domain/localTime.js';
-import moment from 'moment-timezone';
+import moment from 'moment';
 
 const DATE = 'YYYY-MM-DD';
 
