@@ -16,7 +16,12 @@ const LIVE_FLAG = 1 << 10;
 
 export const FIELD_INDEXES = new Map(FIELDS.map((field, index) => [field, index]));
 
-export const fieldsOfMask = (mask) => FIELDS.filter((_, index) => mask & (1 << index));
+const FIELDS_BY_MASK = Array.from({ length: 1 << FIELDS.length }, (_, mask) =>
+  FIELDS.filter((_field, index) => mask & (1 << index)),
+);
+
+/** The list is shared, so do not change it. */
+export const fieldsOfMask = (mask) => FIELDS_BY_MASK[mask];
 
 export const recordTs = (words, at) =>
   EARLIEST_TS + words[at + 1] * 1000 + (words[at + 2] & (LIVE_FLAG - 1));
@@ -30,7 +35,7 @@ export function writeHeader(words, at, length, ts, live) {
 }
 
 // Allocating an array costs far more than this much memory.
-const MIN_WORDS = 256;
+const MIN_WORDS = 1024;
 const NO_WORDS = new Int32Array(0);
 
 /** A growing run of words. */
