@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 
 import { colors, typography } from '../theme';
 
@@ -16,12 +16,21 @@ export const Pinned = ({ children }) => (
 
 /** `variant` is a key of `typography`, and `color` a theme colour. Captions are muted by default. */
 export function Text({ variant = 'body', color, style, ...props }) {
-  const usualColor = QUIET_VARIANTS.includes(variant) ? colors.muted : colors.text;
   return (
     <NativeText
       maxFontSizeMultiplier={useContext(ScaleLimit)}
       {...props}
-      style={[typography[variant], { color: color ?? usualColor }, style]}
+      style={[styles[variant], color && { color }, style]}
     />
   );
 }
+
+// In a style sheet, a variant is one class on the web rather than inline styles on every text.
+const styles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(typography).map(([variant, font]) => [
+      variant,
+      { ...font, color: QUIET_VARIANTS.includes(variant) ? colors.muted : colors.text },
+    ]),
+  ),
+);
