@@ -1,10 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PAGE_SIZE } from '../hooks/useAlertList';
-import { tap } from '../testing/controls';
 import { anAlert, aSite } from '../testing/fixtures';
-import { press } from '../testing/interact';
 import { NEVER_ANSWERS, refusal, TIMED_OUT } from '../testing/memoryServer';
+import { press } from '../testing/interact';
 import { renderScreen, settle } from '../testing/renderScreen';
 import { AlertsScreen } from './AlertsScreen';
 
@@ -49,7 +48,7 @@ test('a failure to load is never shown as no alerts', async () => {
   const { server } = await show({ 'GET /alerts': TIMED_OUT });
   expect(screen.getByText('The server took too long to answer.')).toBeOnTheScreen();
   server.routes['GET /alerts'] = NEVER_ANSWERS;
-  await tap('Retry');
+  await press('Retry');
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   expect(screen.queryByText('No active alerts')).toBeNull();
 });

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { aPush, button, tap } from '../testing/controls';
+import { aPush } from '../testing/controls';
 import { aDevice, aReading, aSite } from '../testing/fixtures';
+import { button, press } from '../testing/interact';
 import { renderScreen } from '../testing/renderScreen';
 import { colors } from '../theme';
 import { DeviceScreen } from './DeviceScreen';
@@ -48,12 +49,12 @@ test('cut off from the server, the app does not claim that the device is offline
 test('a stop needs the word STOP, and then shows how it stands', async () => {
   const push = aPush({ kind: 'estop', deviceId: 'device-1' });
   const { server, emit } = await open({}, { [STOP]: push });
-  await tap('Emergency stop');
+  await press('Emergency stop');
   fireEvent.changeText(screen.getByLabelText('Type STOP to confirm'), 'STOPP');
   expect(button('Stop device')).toBeDisabled();
   fireEvent.changeText(screen.getByLabelText('Type STOP to confirm'), 'STOP');
   server.routes[NEWEST_STOP] = { push };
-  await tap('Stop device');
+  await press('Stop device');
   expect(server.callsTo(STOP)).toHaveLength(1);
   await screen.findByText('Pending');
 
@@ -62,15 +63,15 @@ test('a stop needs the word STOP, and then shows how it stands', async () => {
   server.routes[DEVICES] = [aDevice({ stopState: 'failed' })];
   await emit({ type: 'push', push: timedOut });
   await screen.findByText(/may still be running/);
-  await tap('Retry');
+  await press('Retry');
   expect(button('Stop device')).toBeDisabled();
 });
 
 test('retiring an offline device asks first, and then leaves the screen', async () => {
   const { server, navigation } = await open(OFFLINE, { 'DELETE /devices/device-1': null });
-  await tap('Retire device');
+  await press('Retire device');
   server.routes[DEVICES] = [];
-  await tap('Retire');
+  await press('Retire');
   expect(navigation.getCurrentRoute().name).toBe('Sites');
 });
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { aPush, button, tap } from '../testing/controls';
+import { aPush } from '../testing/controls';
 import { aSite } from '../testing/fixtures';
-import { type } from '../testing/interact';
 import { UNREACHABLE } from '../testing/memoryServer';
+import { button, press, type } from '../testing/interact';
 import { renderScreen } from '../testing/renderScreen';
 import { GeneratorScreen } from './GeneratorScreen';
 
@@ -29,7 +29,7 @@ beforeEach(() => jest.useFakeTimers());
 test('Acceptance check 6: start 30 and stop 35 is refused before anything is sent', async () => {
   const { server } = await open();
   await type('Stop SOC', '35');
-  await tap('Save');
+  await press('Save');
   await screen.findByText('Stop SOC must be at least 40%');
   expect(server.callsTo(PUT)).toEqual([]);
 });
@@ -39,7 +39,7 @@ test('Field case 25: the old value shows from the save until the gateway confirm
   const { server, emit } = await open({ [PUT]: push });
   await type('Stop SOC', '60');
   server.routes[GET] = applied({ push });
-  await tap('Save');
+  await press('Save');
   expect(server.callsTo(PUT)[0].body).toEqual({ ...STRATEGY, stopSocPct: 60 });
   await screen.findByDisplayValue('80');
 
@@ -64,7 +64,7 @@ test("someone else's save updates the fields that were not touched", async () =>
 test('a save that cannot reach the server keeps what was typed', async () => {
   await open({ [PUT]: UNREACHABLE });
   await type('Stop SOC', '60');
-  await tap('Save');
+  await press('Save');
   expect(screen.getByDisplayValue('60')).toBeTruthy();
   expect(screen.getByText(/reach/)).toBeTruthy();
 });

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { aPush, A_SLOT, button, tap } from '../testing/controls';
+import { aPush, A_SLOT } from '../testing/controls';
 import { aSite } from '../testing/fixtures';
 import { refusal } from '../testing/memoryServer';
+import { button, press } from '../testing/interact';
 import { renderScreen, settle } from '../testing/renderScreen';
 import { ScheduleScreen } from './ScheduleScreen';
 
@@ -34,7 +35,7 @@ test('the old slots stay while a save is pending, and change when it is applied'
   const { server, emit } = await open();
   await editPower('3,5');
   server.routes[GET] = aSchedule({ push: aPush() });
-  await tap('Save');
+  await press('Save');
   expect(server.callsTo(PUT)[0].body.slots).toEqual([{ ...A_SLOT, powerKw: 3.5 }]);
   await screen.findByText('Pending');
   expect(screen.getByText('Charge at 2 kW to 90%')).toBeTruthy();
@@ -53,26 +54,26 @@ test('a slot that someone else saves during an edit is kept', async () => {
   const push = aPush({ state: 'applied' });
   server.routes[GET] = aSchedule({ push, slots: [{ id: 'b', ...A_SLOT }, theirs] });
   await emit({ type: 'push', push });
-  await tap('Save');
+  await press('Save');
   expect(server.callsTo(PUT)[0].body.slots).toEqual([theirs, { ...A_SLOT, powerKw: 3 }]);
 });
 
 test('a refused save keeps what was typed, and going back asks before losing it', async () => {
   const { navigation } = await open({ [PUT]: refusal(422, 'The plan was refused') });
   await editPower('3');
-  await tap('Save');
+  await press('Save');
   await screen.findByText('The plan was refused');
   expect(screen.getByDisplayValue('3')).toBeTruthy();
 
   await settle(() => navigation.goBack());
-  await tap('Discard');
+  await press('Discard');
   await screen.findByText(ROW);
 });
 
 test('Retry sends the plan that timed out', async () => {
   const push = aPush({ state: 'timeout', payload: { slots: [] } });
   const { server } = await open({ [GET]: aSchedule({ push }) });
-  await tap('Retry');
+  await press('Retry');
   expect(server.callsTo(PUT)[0].body).toEqual({ slots: [] });
 });
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { curveOf, layOutCharts } from '../testing/charts';
-import { button } from '../testing/controls';
 import { aDevice, aReading, aRule, aSite } from '../testing/fixtures';
 import { NEVER_ANSWERS, refusal } from '../testing/memoryServer';
+import { button } from '../testing/interact';
 import { renderScreen, settle } from '../testing/renderScreen';
 import { ThresholdsScreen } from './ThresholdsScreen';
 

@@ -1,6 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { settle } from './renderScreen';
-
 export const A_SLOT = {
   days: [1],
   start: '01:00',
@@ -22,7 +19,3 @@ export const aPush = (fields) => ({
   sentAt: new Date().toISOString(),
   ...fields,
 });
-
-export const button = (name) => screen.getByRole('button', { name });
-
-export const tap = (name) => settle(() => void fireEvent.press(button(name)));

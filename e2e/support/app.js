@@ -4,9 +4,10 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { createSignInLink } from '../../server/accounts/grants.js';
 import { WEB_BUILD_DIR } from '../../server/http/webApp.js';
+import { chromiumPath } from '../../testing/chromium.js';
 import { startTestServer } from '../../testing/server.js';
 import { waitFor } from '../../testing/waitFor.js';
-import { chromiumPath, sharedBrowser } from './browser.js';
+import { sharedBrowser } from './browser.js';
 
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1024, height: 768 };
