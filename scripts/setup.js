@@ -11,7 +11,8 @@ const COMPRESSIBLE = /\.(js|css|html|json|ttf|svg)$/;
 
 export function installIfNeeded() {
   const installed = fromRoot('node_modules/.package-lock.json');
-  const isFirst = !existsSync(installed);
+  // An install for a gateway leaves the app's tools out.
+  const isFirst = !existsSync(installed) || !existsSync(EXPO_CLI);
   const lockedAt = statSync(fromRoot('package-lock.json')).mtimeMs;
   if (!isFirst && statSync(installed).mtimeMs >= lockedAt - 5000) return;
   step('Installing packages. SQLite may have to be compiled, which takes a few minutes.', [
