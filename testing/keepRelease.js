@@ -3,7 +3,10 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
+import { floorTo } from '../domain/localTime.js';
+import { DAY_MS } from '../domain/timing.js';
 import { sqliteFile } from '../server/db/sqlite.js';
+import { archiveDay } from '../server/history/archiving.js';
 import { describeInstallation, fillInstallation } from './installation.js';
 import { startTestServer } from './server.js';
 
@@ -14,11 +17,14 @@ const keep = (ending, data) =>
 
 test(`keep a database of release ${version}`, async (t) => {
   const server = await startTestServer(t, { sqlite: true });
-  await fillInstallation(server);
+  const site = await fillInstallation(server);
+  // The oldest day is archived and the others are not, so that the copy holds both forms.
+  const { db, clock } = server.context;
+  await archiveDay(db, site.no, floorTo(clock.now() - 2 * DAY_MS, DAY_MS));
   const holds = await describeInstallation(server);
-  await server.context.db.deleteFrom('sessions').execute();
+  await db.deleteFrom('sessions').execute();
   await server.stop({ crash: true });
-  const madeAt = new Date(server.clock.now());
+  const madeAt = new Date(clock.now());
   await keep('db.gz', gzipSync(await readFile(sqliteFile(server.env.DATA_DIR))));
   await keep('json', `${JSON.stringify({ madeAt, holds }, null, 2)}\n`);
 });
