@@ -14,6 +14,15 @@ export const connection = createStore(STARTING);
 /** Every message of the live socket. */
 export const liveMessages = createEmitter();
 
+/** Gives what `fetchData` gives, and the live messages of one type that overtook it. */
+export async function withMessagesMeanwhile(type, fetchData) {
+  const meanwhile = [];
+  const unsubscribe = liveMessages.subscribe((message) => {
+    if (message.type === type) meanwhile.push(message);
+  });
+  return [await fetchData().finally(unsubscribe), meanwhile];
+}
+
 /** Fires when the app comes to the front while its socket is still live. */
 export const resumes = createEmitter();
 

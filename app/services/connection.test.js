@@ -83,6 +83,16 @@ test('a fetched reading is live only if it is new, and never replaces a newer on
   expect(shown()).toMatchObject({ reading: { socPct: 60 }, live: true });
 });
 
+test('a slow list of sites does not undo a status that changed on its way', async () => {
+  const { emit, server } = await startServices();
+  let answer;
+  server.routes['GET /sites'] = () => new Promise((resolve) => (answer = resolve));
+  const fetching = queryClient.fetchQuery(sitesQuery);
+  await emit({ type: 'status', siteId: 'site-1', status: 'offline' });
+  await settle(() => answer([aSite({ status: 'online' })]));
+  expect(await fetching).toMatchObject([{ status: 'offline' }]);
+});
+
 test('2,000 readings at once are published twice, and to their own site only', async () => {
   const { emit } = await startServices();
   const [own, other] = [jest.fn(), jest.fn()];

@@ -1,5 +1,5 @@
 import { api } from '../api/client';
-import { liveMessages } from './connection';
+import { withMessagesMeanwhile } from './connection';
 import { queryClient, untilAnswered } from './resources';
 
 const PAGE_SIZE = 1000;
@@ -12,22 +12,20 @@ function merged(alerts, changes) {
     .sort((a, b) => Date.parse(b.raisedAt) - Date.parse(a.raisedAt));
 }
 
-export async function fetchOpenAlerts({ signal } = {}) {
+async function fetchPages(signal) {
   const alerts = [];
-  const meanwhile = [];
-  const unsubscribe = liveMessages.subscribe(({ type, alert }) => {
-    if (type === 'alert') meanwhile.push(alert);
-  });
-  try {
-    for (;;) {
-      const params = { limit: PAGE_SIZE, before: alerts.at(-1)?.id };
-      const { data: page } = await api.get('/alerts', { params, signal });
-      alerts.push(...page);
-      if (page.length < PAGE_SIZE) return merged(alerts, meanwhile);
-    }
-  } finally {
-    unsubscribe();
+  for (;;) {
+    const params = { limit: PAGE_SIZE, before: alerts.at(-1)?.id };
+    const { data: page } = await api.get('/alerts', { params, signal });
+    alerts.push(...page);
+    if (page.length < PAGE_SIZE) return alerts;
   }
+}
+
+export async function fetchOpenAlerts({ signal } = {}) {
+  const [alerts, events] = await withMessagesMeanwhile('alert', () => fetchPages(signal));
+  const changes = events.map(({ alert }) => alert);
+  return merged(alerts, changes);
 }
 
 /** The open alerts of all the user's sites. Live events keep it current. */
