@@ -2,7 +2,6 @@ import { EventEmitter } from 'node:events';
 import { SECOND_MS } from '../../domain/timing.js';
 import { databaseUnavailable, HttpError } from '../http/errors.js';
 import { CLOSE } from '../http/sockets.js';
-import { hashSecret } from '../secrets.js';
 import { Engine } from './Engine.js';
 import { readSites, restoreSite } from './loadSites.js';
 import { Presence } from './Presence.js';
@@ -114,8 +113,7 @@ export class Ingest {
   }
 
   /** The site that a gateway key opens, judged by this server from now on. */
-  async siteForKey(key) {
-    const keyHash = hashSecret(key ?? '');
+  async siteForKey(keyHash) {
     let site = this.#ready().byKeyHash.get(keyHash);
     if (!site) {
       const row = await this.context.db

@@ -1,6 +1,6 @@
 import { MAX_MESSAGE_BYTES } from '../../domain/limits.js';
 import { CLOSE, createSocketServer, dropSilent } from '../http/sockets.js';
-import { bearerToken } from '../secrets.js';
+import { gatewayKeyHash } from '../secrets.js';
 import { GatewayConnection } from './GatewayConnection.js';
 
 /** The WebSocket at /gateway. */
@@ -11,7 +11,7 @@ export function createGatewaySockets(context) {
 
   return {
     async upgrade(request, socket, head) {
-      const site = await context.ingest.siteForKey(bearerToken(request.headers));
+      const site = await context.ingest.siteForKey(gatewayKeyHash(request.headers));
       server.handleUpgrade(request, socket, head, (webSocket) => {
         const connection = new GatewayConnection(context, site, webSocket, socket);
         connections.add(connection);

@@ -3,7 +3,7 @@ import { describeRoutes } from '../http/describeRoutes.js';
 import { databaseUnavailable, HttpError } from '../http/errors.js';
 import { isFlooding, MAX_MESSAGES_PER_MINUTE } from '../http/floodLimit.js';
 import { choice, COUNT, listOf, record, TEXT } from '../http/shapes.js';
-import { bearerToken } from '../secrets.js';
+import { gatewayKeyHash } from '../secrets.js';
 import { describeDevices } from './equipment.js';
 import { takeReports } from './intake.js';
 import { checkPostedReports, POSTED_REPORTS } from './messages.js';
@@ -17,7 +17,7 @@ const RECEIPT = record(
 );
 
 export async function ingestRoutes(app, { clock, ingest }) {
-  const siteOf = (request) => ingest.siteForKey(bearerToken(request.headers));
+  app.decorateRequest('keyHash', null);
 
   app.get(
     '/health',
@@ -43,22 +43,24 @@ export async function ingestRoutes(app, { clock, ingest }) {
         UNLIMITED,
       ),
       bodyLimit: MAX_MESSAGE_BYTES,
-      // Headers for browsers would cost more than storing and judging the report.
+      // Headers for browsers and a logger of its own would cost a request more than its report.
       helmet: false,
+      childLoggerFactory: (log) => log,
       validatorCompiler: () => (body) => {
         const problem = checkPostedReports(body, 'body');
         return problem ? { error: new HttpError(422, problem) } : { value: body };
       },
       // Before the body is read, so that a wrong key costs nothing.
       async onRequest(request) {
-        if (isFlooding(await siteOf(request), clock.now())) {
+        request.keyHash = gatewayKeyHash(request.headers);
+        if (isFlooding(await ingest.siteForKey(request.keyHash), clock.now())) {
           throw new HttpError(429, `A site may send ${MAX_MESSAGES_PER_MINUTE} messages a minute`);
         }
       },
     },
     async (request) => {
       // The site may have moved to another server while the body came in.
-      const site = await siteOf(request);
+      const site = await ingest.siteForKey(request.keyHash);
       if (!ingest.holds(site)) throw databaseUnavailable();
       const { devices = [], reports } = request.body;
       const now = clock.now();
