@@ -1,3 +1,6 @@
+// Times read differently when the device's zone is not the site's.
+process.env.TZ = 'UTC';
+
 // Packages that ship ES modules or JSX, and so need Babel.
 const UNCOMPILED = [
   '(jest-)?react-native',

@@ -18,13 +18,25 @@ export const clockText = (time, timezone) => formatted(time, timezone, 'HH:mm');
 /** "5 Jan 2027". */
 export const dateText = (time, timezone) => formatted(time, timezone, 'D MMM YYYY');
 
+/** Whether a site's clock reads differently from this device's. */
+export const isOtherClock = (time, timezone) =>
+  local(time, timezone).utcOffset() !== local(time).utcOffset();
+
+// Unmarked, an hours-old time at a site further east could match the reader's clock.
+const marked = (time, timezone, pattern) =>
+  formatted(time, timezone, isOtherClock(time, timezone) ? `${pattern} [site time]` : pattern);
+
+/** "5 Jan 2027, 06:12". */
+export const stampText = (time, timezone) => marked(time, timezone, 'D MMM YYYY, HH:mm');
+
 /** "06:12" when recent, otherwise "5 Jan, 06:12", with the year if it is not this one. */
 export function whenText(time, timezone, now = Date.now()) {
   if (time == null) return DASH;
   const then = local(time, timezone);
   const today = local(now, timezone);
-  if (then.isSame(today, 'day') && today.diff(then) < DATED_AFTER_MS) return then.format('HH:mm');
-  return then.format(then.isSame(today, 'year') ? 'D MMM, HH:mm' : 'D MMM YYYY, HH:mm');
+  if (!then.isSame(today, 'year')) return stampText(time, timezone);
+  const isRecent = then.isSame(today, 'day') && today.diff(then) < DATED_AFTER_MS;
+  return marked(time, timezone, isRecent ? 'HH:mm' : 'D MMM, HH:mm');
 }
 
 /** "40 s", "48 min", "6 h 15 min", "3 days 4 h". */

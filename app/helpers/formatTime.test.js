@@ -5,14 +5,20 @@ const NOW = Date.parse('2027-01-06T20:00:00Z');
 
 test.each([
   ['2027-01-06T19:12:00Z', 'UTC', '19:12'],
-  ['2027-01-06T19:12:00Z', 'Asia/Kathmandu', '00:57'],
-  ['2027-01-06T18:00:00Z', 'Asia/Kathmandu', '6 Jan, 23:45'],
+  ['2027-01-06T19:12:00Z', 'Asia/Kathmandu', '00:57 site time'],
+  ['2027-01-06T19:12:00Z', 'Europe/London', '19:12'],
+  ['2026-07-06T19:12:00Z', 'Europe/London', '6 Jul 2026, 20:12 site time'],
+  ['2027-01-06T19:12:00Z', undefined, '19:12'],
+  ['2027-01-06T18:00:00Z', 'Asia/Kathmandu', '6 Jan, 23:45 site time'],
   ['2027-01-06T08:00:00Z', 'UTC', '6 Jan, 08:00'],
   ['2026-12-31T19:12:00Z', 'UTC', '31 Dec 2026, 19:12'],
   [null, 'UTC', DASH],
-])('%s in %s reads %s: dated unless it is recent and on the site’s today', (time, zone, text) => {
-  expect(whenText(time, zone, NOW)).toBe(text);
-});
+])(
+  '%s in %s reads %s: dated unless recent, and marked if this device’s clock differs',
+  (time, zone, text) => {
+    expect(whenText(time, zone, NOW)).toBe(text);
+  },
+);
 
 test.each([
   [-5, '0 s'],

@@ -7,7 +7,6 @@ import {
   DeviceCondition,
   DeviceIdentity,
   DeviceReadings,
-  stampText,
 } from '../components/controls/DeviceFacts';
 import { EmergencyStop } from '../components/controls/EmergencyStop';
 import { Screen } from '../components/Screen';
@@ -16,6 +15,7 @@ import { ShareButton } from '../components/ShareButton';
 import { ConnectionBanner } from '../components/connection/ConnectionBanner';
 import { EmptyState, Loaded } from '../components/States';
 import { useAction } from '../hooks/useAction';
+import { stampText } from '../helpers/formatTime';
 import { useDevices } from '../hooks/useDevices';
 import { useOffline } from '../hooks/useOffline';
 import { useSite } from '../hooks/useSite';

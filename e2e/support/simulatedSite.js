@@ -23,7 +23,7 @@ export async function startSimulatedSite(
 ) {
   const server = await startAppServer(t);
   const owner = await server.signIn('robin@example.com');
-  const site = await server.addSite(owner, { name, timezone: 'Europe/London' });
+  const site = await server.addSite(owner, { name, timezone: 'Europe/Berlin' });
   const model = createSimulatedSite();
   const equipment = {
     ...model,

@@ -2,7 +2,8 @@ import { localDate } from '@solar-monitor/domain/localTime.js';
 import { StyleSheet, View } from 'react-native';
 
 import { timelineOf } from '../../helpers/alertStory';
-import { clockText, dateText } from '../../helpers/formatTime';
+import { clockText, dateText, isOtherClock } from '../../helpers/formatTime';
+import { localTimeLabel } from '../../helpers/zoneText';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useSiteToday } from '../../hooks/useSiteToday';
 import { colors, radius, space, tones } from '../../theme';
@@ -24,8 +25,9 @@ export function AlertTimeline({ alert, site }) {
   const stacked = useLargeText();
   const events = timelineOf(alert);
   const dates = events.map(({ at }) => localDate(Date.parse(at), timezone));
+  const zone = isOtherClock(alert.raisedAt, timezone) && localTimeLabel(timezone);
   return (
-    <Card title="Timeline">
+    <Card title="Timeline" aside={zone && <Text variant="caption">{zone}</Text>}>
       {events.map(({ kind, at, text, detail }, index) => (
         <View key={kind} accessible style={styles.event}>
           {dates[index] !== (dates[index - 1] ?? today) && (

@@ -1,5 +1,5 @@
 import { DASH, energyText, fieldText, powerText } from '../../helpers/formatNumber';
-import { clockText, dateText } from '../../helpers/formatTime';
+import { stampText } from '../../helpers/formatTime';
 import { capitalised } from '../../helpers/ruleWords';
 import { useOffline } from '../../hooks/useOffline';
 import { Chip, ChipRow, StatusChip } from '../Chip';
@@ -23,9 +23,6 @@ const READINGS = {
   currentA: { label: 'Current' },
   tempC: { label: 'Temperature' },
 };
-
-export const stampText = (time, timezone) =>
-  `${dateText(time, timezone)}, ${clockText(time, timezone)}`;
 
 function direction([positive, negative] = [], value) {
   if (!value) return undefined;
