@@ -1,4 +1,4 @@
-import { serverOrigin } from './serverAddress';
+import { isLoopback, serverOrigin } from './serverAddress';
 
 test.each([
   ['192.168.1.20:8080', 'http://192.168.1.20:8080'],
@@ -14,3 +14,11 @@ test.each([
   ['two words', null],
   ['', null],
 ])('"%s" means %s', (typed, origin) => expect(serverOrigin(typed)).toBe(origin));
+
+test.each([
+  ['http://127.0.0.1:8080', true],
+  ['http://localhost', true],
+  ['http://[::1]:8080', true],
+  ['http://192.168.1.20:8080', false],
+  ['https://localhost.example.com', false],
+])('%s is loopback: %s', (origin, expected) => expect(isLoopback(origin)).toBe(expected));

@@ -105,7 +105,7 @@ function ConnectGateway({ site, navigation }) {
           tone="accent"
           icon="key-variant"
           message="Copy the key now"
-          detail="It is shown only once. This page says so when the first reading arrives."
+          detail="It is shown only once. Start the gateway with it, and you will see it connect here."
         />
       )}
       <Card>

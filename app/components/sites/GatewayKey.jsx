@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { setStringAsync } from 'expo-clipboard';
 import { Platform, StyleSheet, View } from 'react-native';
+import { isLoopback } from '../../helpers/serverAddress';
 import { useStore } from '../../hooks/useStore';
 import { session } from '../../services/session';
 import { colors, radius, space } from '../../theme';
@@ -37,6 +38,7 @@ export function GatewayKey({ gatewayKey, onCopied }) {
   const serverUrl = useStore(session, (current) => current.serverUrl);
   const [source, setSource] = useState(SOURCES[0].value);
   const [copiedText, setCopiedText] = useState(null);
+  const isLocalOnly = isLoopback(serverUrl);
   const copying = {
     copiedText,
     onCopied(text) {
@@ -51,7 +53,7 @@ export function GatewayKey({ gatewayKey, onCopied }) {
       </Text>
       <Copyable name="key" text={gatewayKey} {...copying} />
       <Text variant="label" color={colors.muted} style={styles.nextPart}>
-        Run this on a computer at the site
+        {isLocalOnly ? 'Run this on the server’s computer' : 'Run this on a computer at the site'}
       </Text>
       <Segmented label="Source of readings" options={SOURCES} value={source} onChange={setSource} />
       <Copyable
@@ -62,6 +64,12 @@ export function GatewayKey({ gatewayKey, onCopied }) {
       <Text variant="caption" color={colors.muted}>
         In a clone of the project, type node bin/solar-monitor.js for solar-monitor.
       </Text>
+      {isLocalOnly && (
+        <Text variant="caption" color={colors.muted}>
+          To run it elsewhere, start the server with HOST=0.0.0.0 and put its network address in the
+          command.
+        </Text>
+      )}
     </View>
   );
 }
