@@ -53,7 +53,7 @@ export function SiteDetailsForm({ site, guard }) {
   const { control, formState } = form;
 
   return (
-    <Card>
+    <Card title="Details">
       <Field control={control} name="name" label="Site name" />
       <Select control={control} name="type" label="Type" options={TYPES} />
       <Select
@@ -95,7 +95,7 @@ export function SiteDetails({ site }) {
   const { name, type, timezone, tariffPerKwh, currency, gatewaySerial } = site;
   const tariff = [tariffPerKwh, currency, 'per kWh'].filter((part) => part != null).join(' ');
   return (
-    <Section note="Only owners can change these.">
+    <Section title="Details" note="Only owners can change these.">
       <Row label="Site name" value={name} />
       <Row label="Type" value={SITE_TYPE_LABELS[type]} />
       <Row label="Time zone" value={zoneLabel(timezone)} />
