@@ -37,7 +37,7 @@ browserTest('Offline, an alert stays readable, with its last reading dated', asy
   await page.getByRole('img', { name: /Threshold at 20%/ }).waitFor();
   await setOffline(page);
   await page.getByRole('button', { name: 'Reconnect' }).waitFor();
-  await figure(page, /^At .*\d\d:\d\d 18%/);
+  await figure(page, /^At .*\d\d:\d\d site time 18%/);
   assert.ok(await page.getByRole('button', { name: 'Acknowledge' }).isDisabled());
 });
 
