@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 
-export async function administer(statement, values) {
+async function administer(statement, values) {
   const client = new pg.Client(process.env.TEST_DATABASE_URL);
   await client.connect();
   try {
