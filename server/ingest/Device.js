@@ -14,12 +14,15 @@ export class Device {
   /** Which report last named this device, to catch one that names it twice. */
   namedAt = 0;
 
-  constructor({ stopState, ...row }) {
+  // What each report reads is kept out of `row`, which would cost it a cache miss or two.
+  constructor({ stopState, retiredAt, fieldMask, ...row }) {
     this.row = row;
     this.id = row.id;
     this.slot = row.slot;
     this.stopState = stopState;
-    this.reports = fieldsOfMask(row.fieldMask);
+    this.retiredAt = retiredAt;
+    this.fieldMask = fieldMask;
+    this.reports = fieldsOfMask(fieldMask);
     this.sensors = { socPct: new Sensor(this, 'socPct'), tempC: new Sensor(this, 'tempC') };
   }
 
@@ -35,8 +38,8 @@ export class Device {
     return this.row.capacityKwh;
   }
 
-  get retiredAt() {
-    return this.row.retiredAt;
+  rowToStore() {
+    return { ...this.row, retiredAt: this.retiredAt, fieldMask: this.fieldMask };
   }
 
   /** Keeps the point that starts at `words[at]` as the newest live one. */

@@ -85,7 +85,8 @@ export class GatewayConnection {
 
   #receive(data) {
     const { site, context } = this;
-    if (site.gateway !== this || !context.ingest.holds(site)) return;
+    // A site that leaves this server has its gateway closed, so there is no need to look it up.
+    if (site.gateway !== this || !context.ingest.isReady) return;
     const now = context.clock.now();
     if (!this.#hear(now)) return;
 

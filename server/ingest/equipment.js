@@ -70,9 +70,9 @@ export function describeCommands(site, kinds = COMMAND_KINDS) {
 
 /** Notes the fields that a device has been seen to report. Returns whether any was new. */
 export function noteFields(site, device, mask) {
-  if ((mask & ~device.row.fieldMask) === 0) return false;
-  device.row.fieldMask |= mask;
-  device.reports = fieldsOfMask(device.row.fieldMask);
+  if ((mask & ~device.fieldMask) === 0) return false;
+  device.fieldMask |= mask;
+  device.reports = fieldsOfMask(device.fieldMask);
   site.saveDevice(device);
   return true;
 }
@@ -80,7 +80,7 @@ export function noteFields(site, device, mask) {
 /** A retired device that reports again is watched again. Returns a problem, or null. */
 export function reinstateDevice(site, device, now) {
   if (!hasRoom(site)) return noRoomFor(device.row.serial);
-  device.row.retiredAt = null;
+  device.retiredAt = null;
   site.saveDevice(device);
   assignChecks(site, now);
   return null;
@@ -90,7 +90,7 @@ export function reinstateDevice(site, device, now) {
 export function retireDevice(site, deviceId, now) {
   const device = site.devices.find(({ id }) => id === deviceId);
   if (isOnline(device.kind === 'gateway' ? site.lastLiveAt : device.lastLiveAt, now)) return false;
-  device.row.retiredAt ??= now;
+  device.retiredAt ??= now;
   site.saveDevice(device);
   for (const alert of site.alerts.list()) {
     if (alert.deviceId === deviceId) site.alerts.clear(alert, now, 'device_retired');

@@ -88,8 +88,8 @@ function writeRecord(site, matched, { ts, now, live }) {
 
 function judgeRecord(site, matched, moment) {
   for (const { device, point, alarms } of matched) {
-    judgeSensor(site, device.sensors.socPct, moment);
-    judgeSensor(site, device.sensors.tempC, moment);
+    if (point.socPct != null) judgeSensor(site, device.sensors.socPct, moment);
+    if (point.tempC != null) judgeSensor(site, device.sensors.tempC, moment);
     if (alarms && !device.retiredAt) judgeAlarms(site, device, alarms, moment);
     const { running } = point;
     if (typeof running !== 'boolean' || device.latestTs !== moment.ts) continue;

@@ -11,7 +11,7 @@ const toWords = (bytes) => new Int32Array(new Uint8Array(bytes).buffer);
 export function captureBatch(batch) {
   return {
     journal: { receivedAt: batch.receivedAt, records: toBytes(batch.journal.view()) },
-    devices: [...batch.devices].map(({ row }) => ({ ...row })),
+    devices: [...batch.devices].map((device) => device.rowToStore()),
     alerts: [...batch.alerts].map((alert) => ({ ...alert })),
     commands: [...batch.commands].map(({ id, row }) => ({ id, commands: row.commands })),
     states: [...batch.states].map((site) => ({ site, state: site.snapshot() })),
