@@ -3,7 +3,7 @@ import { Batch } from './Batch.js';
 import { captureBatch, writeBatch } from './journal.js';
 import { telemetryOf } from './telemetry.js';
 
-const COMMIT_INTERVAL_MS = 25;
+export const COMMIT_INTERVAL_MS = 25;
 
 /**
  * Group commit. Changes from all sites gather in one batch, one synced transaction stores it, and

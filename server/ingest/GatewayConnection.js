@@ -11,11 +11,13 @@ import { checkHello, checkReports, checkResult } from './messages.js';
 const FAIR_SHARE_BYTES = 64 * 1024;
 
 /**
- * Writes ASCII text of up to 125 characters as one WebSocket text frame (RFC 6455, section 5.2).
+ * Acknowledges a whole message, in one short WebSocket text frame (RFC 6455, section 5.2).
  * ws writes a frame's header and text apart, which makes an acknowledgement cost a third more.
  */
-const writeShortText = (stream, text) =>
+export function writePlainAck(stream, seq) {
+  const text = `{"type":"ack","seq":${seq},"rejected":[]}`;
   stream.write(String.fromCharCode(0x81, text.length) + text, 'latin1');
+}
 
 /** One gateway's socket. */
 export class GatewayConnection {
@@ -66,8 +68,7 @@ export class GatewayConnection {
   #acknowledge(seq, rejected) {
     this.#unsyncedBytes = 0;
     if (rejected.length > 0) this.send({ type: 'ack', seq, rejected });
-    else if (this.#isListening())
-      writeShortText(this.stream, `{"type":"ack","seq":${seq},"rejected":[]}`);
+    else if (this.#isListening()) writePlainAck(this.stream, seq);
   }
 
   #refuse(problem, seq) {
