@@ -76,5 +76,5 @@ test('offline, a chart that was opened stays readable, and is dated', async () =
   await goOffline();
   await settle(null, 150_000);
   expect(screen.getByLabelText(/^Battery charge. Charge 50%/)).toBeTruthy();
-  expect(screen.getByText(/as of 12:30$/)).toBeTruthy();
+  expect(screen.getByText(/as of 12:30 site time$/)).toBeTruthy();
 });

@@ -71,5 +71,5 @@ test('totals are fetched again, and dated once the site stops reporting', async 
   app.server.routes[REPORTS] = report(14.3);
   await wait(app, 35);
   expect(screen.getByLabelText('PV 14.3 kWh')).toBeTruthy();
-  expect(screen.getByText('As of 23:50')).toBeTruthy();
+  expect(screen.getByText('As of 23:50 site time')).toBeTruthy();
 });
