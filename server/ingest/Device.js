@@ -22,7 +22,6 @@ export class Device {
     this.stopState = stopState;
     this.retiredAt = retiredAt;
     this.fieldMask = fieldMask;
-    this.reports = fieldsOfMask(fieldMask);
     this.sensors = { socPct: new Sensor(this, 'socPct'), tempC: new Sensor(this, 'tempC') };
   }
 
@@ -36,6 +35,10 @@ export class Device {
 
   get capacityKwh() {
     return this.row.capacityKwh;
+  }
+
+  get reports() {
+    return fieldsOfMask(this.fieldMask);
   }
 
   rowToStore() {

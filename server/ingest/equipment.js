@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { COMMAND_KINDS } from '../../domain/commands.js';
 import { MAX_DEVICES_PER_SITE } from '../../domain/limits.js';
 import { assignChecks } from '../alerts/ruleChecks.js';
-import { fieldsOfMask } from './records.js';
 import { isOnline } from './Site.js';
 
 // Retired devices keep their slots, because history refers to them.
@@ -72,7 +71,6 @@ export function describeCommands(site, kinds = COMMAND_KINDS) {
 export function noteFields(site, device, mask) {
   if ((mask & ~device.fieldMask) === 0) return false;
   device.fieldMask |= mask;
-  device.reports = fieldsOfMask(device.fieldMask);
   site.saveDevice(device);
   return true;
 }
